@@ -1,0 +1,53 @@
+import { DANGER_COLOR, LIGHT_CONTENT_COLOR, SHADOW_COLOR } from '@Constants/Colors';
+import { CARD_TINT_OPACITY } from '@Constants/Tokens';
+import type { Palette } from '@Types/Palette';
+import type { ThemeColors } from '@Types/Records';
+
+import { applyOpacity, ensureContrast, getContentColor, mixColors } from './colors';
+
+/** The WCAG AA ratio for icons and control outlines. */
+const MIN_GRAPHIC_CONTRAST = 3;
+
+interface TintColors {
+  fill: string;
+  mutedText: string;
+  /** The tint colour, adjusted to be visible as an icon or outline on `fill`. */
+  graphic: string;
+}
+
+export function derivePalette({ bg, face, text, accent }: ThemeColors): Palette {
+  const isDark = getContentColor(bg) === LIGHT_CONTENT_COLOR;
+  const surface = mixColors(bg, text, 0.07);
+  const gradientTop = mixColors(bg, accent, 0.1);
+  const textBackgrounds = [bg, surface, face, gradientTop];
+
+  return {
+    isDark,
+    background: bg,
+    gradientTop,
+    face,
+    track: mixColors(face, text, 0.045),
+    surface,
+    controlFill: applyOpacity(text, 0.07),
+    border: mixColors(bg, text, 0.15),
+    scrim: applyOpacity(SHADOW_COLOR, isDark ? 0.64 : 0.42),
+    shadow: applyOpacity(SHADOW_COLOR, isDark ? 0.4 : 0.16),
+    text,
+    mutedText: ensureContrast(mixColors(bg, text, 0.72), text, textBackgrounds),
+    accent,
+    accentText: ensureContrast(accent, text, textBackgrounds),
+    onAccent: getContentColor(accent),
+    danger: DANGER_COLOR,
+    dangerText: ensureContrast(DANGER_COLOR, text, textBackgrounds),
+  };
+}
+
+/** Returns the colours of a card that is tinted with `tintColor`. */
+export function deriveTintColors(palette: Palette, tintColor: string): TintColors {
+  const fill = mixColors(palette.background, tintColor, CARD_TINT_OPACITY);
+  return {
+    fill,
+    mutedText: ensureContrast(palette.mutedText, palette.text, [fill]),
+    graphic: ensureContrast(tintColor, palette.text, [fill], MIN_GRAPHIC_CONTRAST),
+  };
+}

@@ -1,0 +1,33 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Lengths count grapheme clusters, so an emoji is one character. */
+export function isWithinLength(text: string, maxLength: number): boolean {
+  return text.length <= maxLength || countGraphemes(text) <= maxLength;
+}
+
+/** Keeps the first `maxLength` grapheme clusters of `text`. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return [...splitGraphemes(text)].slice(0, maxLength).join('');
+}
+
+/** "1 task" or "3 tasks". */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** "9 tasks · 2 h". Omits `undefined` elements. */
+export function joinDetails(details: readonly (string | undefined)[]): string {
+  return details.filter((detail) => detail !== undefined).join(' · ');
+}
+
+/** Trims `text` and replaces each line break or tab in it with a space. */
+export function normalizeLine(text: string): string {
+  return text.trim().replace(/\s*[\r\n\t]\s*/g, ' ');
+}
+
+/** Returns the form error for `text`, or `undefined` if it is within `maxLength`. */
+export function getLengthError(text: string, maxLength: number): string | undefined {
+  if (isWithinLength(text, maxLength)) return undefined;
+  return `Use ${maxLength} characters or fewer (now ${countGraphemes(text)})`;
+}
