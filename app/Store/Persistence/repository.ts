@@ -1,0 +1,61 @@
+import { SCHEMA_VERSION } from '@Domain/recordSchemas';
+import type { PlannerData, Settings } from '@Types/Records';
+import type { KeyValueStorage } from '@Types/Services';
+
+import { loadData } from './loadData';
+import { writeTransaction } from './transaction';
+
+/** Each method returns whether it succeeded. After a failure, the stored data is unchanged. */
+export interface Repository {
+  writeData: (changes: Partial<PlannerData>) => boolean;
+  eraseData: (defaultSettings: Settings) => boolean;
+}
+
+interface OpenedRepository {
+  repository: Repository;
+  data: PlannerData;
+  invalidRecordCount: number;
+}
+
+export function openRepository(
+  storage: KeyValueStorage,
+  defaultSettings: Settings,
+): OpenedRepository {
+  const loadResult = loadData(storage, defaultSettings);
+  let { pendingValues } = loadResult;
+
+  function writeData(changes: Partial<PlannerData>): boolean {
+    const values = { ...pendingValues };
+    for (const [key, value] of Object.entries(changes)) values[key] = JSON.stringify(value);
+    try {
+      writeTransaction(storage, values);
+    } catch {
+      return false;
+    }
+    pendingValues = {};
+    return true;
+  }
+
+  /** On failure the values stay pending, and the next write includes them. */
+  function flushPendingValues(): void {
+    writeData({});
+  }
+
+  function eraseData(settings: Settings): boolean {
+    try {
+      storage.clearAll();
+    } catch {
+      return false;
+    }
+    pendingValues = { schemaVersion: String(SCHEMA_VERSION), settings: JSON.stringify(settings) };
+    flushPendingValues();
+    return true;
+  }
+
+  flushPendingValues();
+  return {
+    repository: { writeData, eraseData },
+    data: loadResult.data,
+    invalidRecordCount: loadResult.invalidRecordCount,
+  };
+}
