@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Swatch } from '@Constants/Colors';
+import { MIN_TOUCH_TARGET, RADIUS } from '@Constants/Tokens';
+import { usePalette } from '@Contexts/PaletteContext';
+import { getContentColor } from '@Utils/colors';
+import { deriveTintColors } from '@Utils/derivePalette';
+
+import { Touchable } from '../Controls/Touchable';
+import { Icon } from '../Icon';
+
+interface SwatchButtonProps {
+  swatch: Swatch;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function SwatchButton({ swatch, isSelected, onPress }: SwatchButtonProps): ReactNode {
+  const palette = usePalette();
+  const ringColor = isSelected ? deriveTintColors(palette, swatch.hex).graphic : 'transparent';
+  return (
+    <Touchable
+      role="radio"
+      aria-label={swatch.name}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.ring, { borderColor: ringColor }]}
+    >
+      <View
+        style={[styles.disc, { backgroundColor: swatch.hex, borderColor: palette.controlFill }]}
+      >
+        {isSelected && <Icon name="checkmark" color={getContentColor(swatch.hex)} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    padding: 3,
+    borderWidth: 2,
+    borderRadius: RADIUS.pill,
+  },
+  disc: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+  },
+});
