@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { DayActionsMenu } from '@Components/DayActions/DayActionsMenu';
+import { AnimatedRow } from '@Components/Layout/AnimatedRow';
+import { SectionHeader } from '@Components/Layout/SectionHeader';
+import { TaskCard } from '@Components/Tasks/TaskCard';
+import { calculateDayTotals } from '@Domain/schedule';
+import { getRemainingMinutes, listUpcomingEntries } from '@Domain/upcomingTasks';
+import { useCurrentMinute } from '@Hooks/useCurrentMinute';
+import { useTaskNavigation } from '@Hooks/useTaskNavigation';
+import type { IsoDate } from '@Types/Records';
+import type { DayEntry } from '@Types/Schedule';
+import { formatDuration } from '@Utils/timeFormat';
+
+import { DayEndCard } from './DayEndCard';
+
+const MAX_CARD_COUNT = 2;
+
+interface UpcomingTaskListProps {
+  date: IsoDate;
+  entries: readonly DayEntry[];
+}
+
+export function UpcomingTaskList({ date, entries }: UpcomingTaskListProps): ReactNode {
+  const currentMinute = useCurrentMinute(date);
+  const { openTask } = useTaskNavigation();
+  const { taskCount, doneCount } = calculateDayTotals(entries);
+  const upcomingEntries = listUpcomingEntries(entries, currentMinute).slice(0, MAX_CARD_COUNT);
+
+  return (
+    <>
+      <SectionHeader
+        title={currentMinute === undefined ? 'First up' : 'Now and next'}
+        detail={taskCount > 0 ? `${doneCount} of ${taskCount} done` : undefined}
+        action={<DayActionsMenu date={date} />}
+      />
+      {upcomingEntries.map((entry) => {
+        const remainingMin = getRemainingMinutes(entry, currentMinute);
+        return (
+          <AnimatedRow key={entry.task.id}>
+            <TaskCard
+              task={entry.task}
+              detail={
+                remainingMin === undefined ? undefined : `${formatDuration(remainingMin)} left`
+              }
+              onPress={() => openTask(entry.task)}
+            />
+          </AnimatedRow>
+        );
+      })}
+      {upcomingEntries.length === 0 && <DayEndCard incompleteCount={taskCount - doneCount} />}
+    </>
+  );
+}
