@@ -11,6 +11,8 @@ const MIN_GRAPHIC_CONTRAST = 3;
 interface TintColors {
   fill: string;
   mutedText: string;
+  /** The tint colour, adjusted to be readable as text on `fill`. */
+  text: string;
   /** The tint colour, adjusted to be visible as an icon or outline on `fill`. */
   graphic: string;
 }
@@ -48,6 +50,7 @@ export function deriveTintColors(palette: Palette, tintColor: string): TintColor
   return {
     fill,
     mutedText: ensureContrast(palette.mutedText, palette.text, [fill]),
+    text: ensureContrast(tintColor, palette.text, [fill]),
     graphic: ensureContrast(tintColor, palette.text, [fill], MIN_GRAPHIC_CONTRAST),
   };
 }

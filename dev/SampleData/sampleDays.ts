@@ -10,13 +10,15 @@ import { createRange } from '@Utils/numbers';
 import { createRandom } from './random';
 import { createSampleTask, createTemplate } from './sampleRecords';
 
-const STRESS_TITLES = [
+const LONGEST_TITLES = [
   'Quarterly planning workshop with the whole leadership team!!',
+  'Donaudampfschifffahrtsgesellschaftskapitänsmützenanprobetag!',
+];
+const NON_LATIN_TITLES = [
   '🎉 Birthday lunch with Zoë 👨‍👩‍👧‍👦',
   '週次ミーティングと資料の準備',
   'مراجعة خطة المشروع',
   'Встреча с командой',
-  'Donaudampfschifffahrtsgesellschaftskapitänsmützenanprobetag!',
 ];
 
 export function createSampleDay(today: IsoDate): Task[] {
@@ -57,7 +59,7 @@ export function createFullDay(today: IsoDate, seed = 7): Task[] {
   return createRange(30).map((index) =>
     createSampleTask(
       {
-        title: random.pickItem(STRESS_TITLES),
+        title: random.pickItem(index % 2 === 0 ? NON_LATIN_TITLES : LONGEST_TITLES),
         startMin: 60 + index * 45,
         durationMin: random.pickItem([5, 15, 30, 45, 60, 90, 240]),
         colorHex: random.pickItem(TASK_SWATCHES).hex,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Swatch } from '@Constants/Colors';
 import { MIN_TOUCH_TARGET, RADIUS } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
-import { getContentColor } from '@Utils/colors';
+import { applyOpacity, getContentColor } from '@Utils/colors';
 import { deriveTintColors } from '@Utils/derivePalette';
 
 import { Touchable } from '../Controls/Touchable';
@@ -28,7 +28,10 @@ export function SwatchButton({ swatch, isSelected, onPress }: SwatchButtonProps)
       style={[styles.ring, { borderColor: ringColor }]}
     >
       <View
-        style={[styles.disc, { backgroundColor: swatch.hex, borderColor: palette.controlFill }]}
+        style={[
+          styles.disc,
+          { backgroundColor: swatch.hex, borderColor: applyOpacity(palette.text, 0.2) },
+        ]}
       >
         {isSelected && <Icon name="checkmark" color={getContentColor(swatch.hex)} />}
       </View>

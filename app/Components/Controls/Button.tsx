@@ -5,6 +5,7 @@ import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
 import type { IconName } from '@Types/Icons';
 import { getContentColor } from '@Utils/colors';
+import { deriveTintColors } from '@Utils/derivePalette';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -12,8 +13,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
-  variant?: 'primary' | 'secondary' | 'text';
-  /** The fill of a `primary` button. Defaults to the accent. */
+  variant?: 'primary' | 'tinted' | 'secondary' | 'text';
+  /** The colour of a `primary` or `tinted` button. Defaults to the accent. */
   color?: string;
   icon?: IconName;
   accessory?: ReactNode;
@@ -34,8 +35,10 @@ export function Button({
 }: ButtonProps): ReactNode {
   const palette = usePalette();
   const primaryFill = color ?? palette.accent;
+  const tint = deriveTintColors(palette, primaryFill);
   const { fill, content } = {
     primary: { fill: primaryFill, content: getContentColor(primaryFill) },
+    tinted: { fill: tint.fill, content: tint.text },
     secondary: { fill: palette.controlFill, content: palette.text },
     text: { fill: undefined, content: palette.accentText },
   }[variant];

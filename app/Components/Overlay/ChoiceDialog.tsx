@@ -18,6 +18,7 @@ export function ChoiceDialog<Value>({
       {options.map(({ label, value, isDestructive }) => (
         <Button
           key={label}
+          variant={options.length > 1 ? 'tinted' : 'primary'}
           label={label}
           color={isDestructive ? palette.danger : palette.accent}
           onPress={() => onConfirm(value)}

@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@Constants/Time';
 import type { RecurrencePattern, RecurrenceRule } from '@Types/Records';
 import { getWeekdayName } from '@Utils/dateFormat';
 import { listWeekdays } from '@Utils/dates';
@@ -15,6 +16,7 @@ export function formatRecurrence(
   firstWeekday: number,
 ): string {
   if (rule !== 'weekly' || weekdays.length === 0) return RULE_LABELS[rule];
+  if (weekdays.length === DAYS_PER_WEEK) return RULE_LABELS.daily;
   const weekdayNames = listWeekdays(firstWeekday)
     .filter((weekday) => weekdays.includes(weekday))
     .map((weekday) => getWeekdayName(weekday, 'short'));

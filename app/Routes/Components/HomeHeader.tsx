@@ -9,11 +9,13 @@ import { usePalette } from '@Contexts/PaletteContext';
 import { useViewState, useViewStore } from '@Contexts/StoreProvider';
 import { useRootNavigation } from '@Hooks/useRootNavigation';
 import { selectDate } from '@Store/Actions/viewActions';
+import { deriveTintColors } from '@Utils/derivePalette';
 
 import { MonthButton } from './MonthButton';
 
 export function HomeHeader(): ReactNode {
   const palette = usePalette();
+  const tint = deriveTintColors(palette, palette.accent);
   const navigation = useRootNavigation();
   const viewStore = useViewStore();
   const today = useViewState((state) => state.today);
@@ -24,8 +26,8 @@ export function HomeHeader(): ReactNode {
       <MonthButton isCompact={!isTodaySelected} />
       {!isTodaySelected && (
         <Touchable onPress={() => selectDate(viewStore, today)} style={styles.todayTarget}>
-          <View style={[styles.todayPill, { backgroundColor: palette.accent }]}>
-            <AppText variant="caption" color={palette.onAccent} maxFontSizeMultiplier={1}>
+          <View style={[styles.todayPill, { backgroundColor: tint.fill }]}>
+            <AppText variant="caption" color={tint.text} maxFontSizeMultiplier={1}>
               Today
             </AppText>
           </View>

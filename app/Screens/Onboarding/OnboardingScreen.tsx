@@ -33,7 +33,7 @@ const PAGES: readonly OnboardingContent[] = [
   {
     title: 'Hold a task,\nthen drag it',
     message:
-      'Try it above: press Gym until it lifts, and slide it round. Drag its handles to change the length.',
+      'Try it above: press Gym until it lifts, and slide it round. Drag a handle to resize it.',
     Illustration: DragLesson,
   },
   {

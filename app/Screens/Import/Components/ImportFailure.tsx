@@ -23,7 +23,8 @@ const STATUS_PROPS = {
   failed: {
     badgeIcon: 'alert',
     title: 'Could not read your calendars',
-    message: 'Your phone did not answer. Nothing was changed.',
+    message:
+      'Your phone’s calendar did not answer. Your plans are unchanged, so it is safe to try again.',
   },
 } as const;
 

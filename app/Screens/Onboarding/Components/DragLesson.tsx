@@ -27,7 +27,7 @@ const LESSON_TASKS = [
 const OUTER_RING = getRing(0, MIN_RING_COUNT);
 const TRAIL_PATH = createArcPath(1010, 1180, getMiddleRadius(OUTER_RING));
 const DESTINATION_PATH = createSectorPath({ startMin: 1200, endMin: 1320, ...OUTER_RING });
-const HAND_POINT = getDialPoint(900, OUTER_RING.outerRadius + 6);
+const HAND_POINT = getDialPoint(930, OUTER_RING.innerRadius - 14);
 
 /** A working dial with a hint that shows where to drag one of its tasks. */
 export function DragLesson({ size }: { size: number }): ReactNode {

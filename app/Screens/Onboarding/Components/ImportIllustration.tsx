@@ -11,6 +11,13 @@ import { getDialPoint } from '@Domain/Dial/polar';
 
 const IMPORTED_TASKS = [
   {
+    title: 'Flight',
+    startMin: 300,
+    durationMin: 180,
+    colorHex: TASK_COLORS.Orange,
+    iconKey: 'travel',
+  },
+  {
     title: 'Workshop',
     startMin: 570,
     durationMin: 210,
@@ -40,22 +47,22 @@ const IMPORTED_TASKS = [
   },
 ];
 const FEATURE_TILES = [
-  { icon: 'calendar', color: TASK_COLORS.Sky, minuteOfDay: 50 },
-  { icon: 'stats-chart', color: TASK_COLORS.Yellow, minuteOfDay: 180 },
-  { icon: 'lock-closed', color: TASK_COLORS.Green, minuteOfDay: 310 },
+  { icon: 'calendar', color: TASK_COLORS.Sky, minuteOfDay: 1260, rotate: '-10deg' },
+  { icon: 'stats-chart', color: TASK_COLORS.Yellow, minuteOfDay: 180, rotate: '10deg' },
+  { icon: 'lock-closed', color: TASK_COLORS.Green, minuteOfDay: 540, rotate: '-8deg' },
 ] as const;
-const TILE_RADIUS = 120;
+const TILE_RADIUS = 220;
 
 export function ImportIllustration({ size }: { size: number }): ReactNode {
   const scale = size / DIAL_SIZE;
   return (
     <PreviewDial size={size} initialTasks={IMPORTED_TASKS}>
-      {FEATURE_TILES.map(({ icon, color, minuteOfDay }) => (
+      {FEATURE_TILES.map(({ icon, color, minuteOfDay, rotate }) => (
         <View
           key={icon}
           style={[
             getPositionStyle(getDialPoint(minuteOfDay, TILE_RADIUS), scale, MIN_TOUCH_TARGET),
-            { transform: [{ scale }] },
+            { transform: [{ scale: 1.2 * scale }, { rotate }] },
           ]}
         >
           <IconTile name={icon} color={color} />

@@ -42,6 +42,7 @@ export function RecurrenceOptions({ draft, color, onChange }: FieldProps): React
             color={color}
             isSelected={recurrence?.rule === rule}
             onPress={() => onChange(setDraftRule(draft, rule))}
+            style={styles.rule}
           />
         ))}
       </ChipGroup>
@@ -89,6 +90,7 @@ export function RecurrenceOptions({ draft, color, onChange }: FieldProps): React
 
 const styles = StyleSheet.create({
   container: { gap: 2, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  rule: { minWidth: '30%' },
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
   weekday: { flexGrow: 0, flexBasis: '14.28%', paddingHorizontal: 3 },
 });
