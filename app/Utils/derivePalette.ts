@@ -21,14 +21,15 @@ export function derivePalette({ bg, face, text, accent }: ThemeColors): Palette 
   const isDark = getContentColor(bg) === LIGHT_CONTENT_COLOR;
   const surface = mixColors(bg, text, 0.07);
   const gradientTop = mixColors(bg, accent, 0.1);
-  const textBackgrounds = [bg, surface, face, gradientTop];
+  const track = mixColors(face, text, 0.045);
+  const textBackgrounds = [bg, surface, gradientTop, face, track];
 
   return {
     isDark,
     background: bg,
     gradientTop,
     face,
-    track: mixColors(face, text, 0.045),
+    track,
     surface,
     controlFill: applyOpacity(text, 0.07),
     border: mixColors(bg, text, 0.15),
