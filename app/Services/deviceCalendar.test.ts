@@ -39,6 +39,12 @@ describe('getEvents', () => {
     ]);
   });
 
+  it('reads a date that has Persian digits', async () => {
+    expect(await readNativeEvent({ startDate: '۲۰۲۷-۰۱-۱۳T۱۵:۰۰:۰۰.۰۰۰Z' })).toEqual([
+      EVENT_FIELDS,
+    ]);
+  });
+
   it('omits a cancelled event', async () => {
     expect(
       await readNativeEvent({ status: Platform.select({ ios: 'cancelled', android: 'canceled' }) }),

@@ -16,8 +16,21 @@ const READ_PERMISSION = 'android.permission.READ_CALENDAR';
 /** iOS and Android spell the status differently. */
 const CANCELLED_STATUSES: readonly string[] = ['cancelled', 'canceled'];
 
+/** The code points of zero in the Arabic, Persian, Devanagari, Bengali and Myanmar digits. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
+
+/** The Android module formats its ISO strings with the digits of the device's locale. */
+function convertDigitsToAscii(text: string): string {
+  return text.replace(/[^ -~]/g, (character) => {
+    const digits = ZERO_CODE_POINTS.map((zero) => character.charCodeAt(0) - zero);
+    return String(digits.find((digit) => digit >= 0 && digit <= 9) ?? character);
+  });
+}
+
 function convertEventTime(time: string | Date, isAllDay: boolean): string {
-  const instant = new Date(time).toISOString();
+  const instant = new Date(
+    typeof time === 'string' ? convertDigitsToAscii(time) : time,
+  ).toISOString();
   if (!isAllDay || Platform.OS !== 'android') return instant;
   // Android bounds an all-day event by UTC midnights, whatever the device's time zone.
   return convertToInstant({ date: instant.slice(0, 10), minuteOfDay: 0 }).toISOString();

@@ -7,6 +7,8 @@ import type { KeyValueStorage, SystemService } from '@Types/Services';
 
 import { openRepository, type Repository } from './Persistence/repository';
 
+type StoreSystem = Pick<SystemService, 'generateId' | 'getLocaleSettings'>;
+
 export interface PlannerState extends PlannerData {
   /** The index of `tasks` and `series`. */
   schedule: Schedule;
@@ -19,10 +21,10 @@ export interface PlannerState extends PlannerData {
 /** The persisted data. The functions in `Actions/` change it. */
 export interface PlannerStore extends StoreApi<PlannerState> {
   repository: Repository;
-  system: SystemService;
+  system: StoreSystem;
 }
 
-export function createPlannerStore(storage: KeyValueStorage, system: SystemService): PlannerStore {
+export function createPlannerStore(storage: KeyValueStorage, system: StoreSystem): PlannerStore {
   const defaultData = createDefaultData(system.getLocaleSettings().use24h);
   const { repository, data, invalidRecordCount } = openRepository(storage, defaultData.settings);
   const store = createStore<PlannerState>(() => ({

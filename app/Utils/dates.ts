@@ -11,7 +11,8 @@ import { createRange, wrapNumber } from './numbers';
 
 // `Date` parses `YYYY-MM-DD` as UTC midnight, so the arithmetic here has no daylight saving.
 const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
-const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const ISO_DATE_PATTERN = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+const MIN_DAYS_IN_MONTH = 28;
 
 interface DateParts {
   year: number;
@@ -34,7 +35,9 @@ export function getDateParts(date: IsoDate): DateParts {
 }
 
 export function isValidDate(text: string): boolean {
-  return ISO_DATE_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
+  if (!ISO_DATE_PATTERN.test(text)) return false;
+  const { year, month, day } = getDateParts(text);
+  return day <= MIN_DAYS_IN_MONTH || day <= countDaysInMonth(year, month);
 }
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {

@@ -1,4 +1,4 @@
-import { BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
@@ -37,6 +37,7 @@ export function installBrowserShims(): void {
   // Hides the inactive tab, as on a phone.
   enableScreens();
   Object.assign(TextInput.State, { currentlyFocusedInput: getFocusedInput });
+  AccessibilityInfo.sendAccessibilityEvent = () => undefined;
   document.head.append(
     Object.assign(document.createElement('style'), { textContent: PHONE_STYLES }),
   );

@@ -37,11 +37,11 @@ describe('Analytics with Pro', () => {
   });
 
   it('lets a screen reader step through the trend', () => {
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
       text: 'Thu 7 Jan · 0 h of 0 h completed',
     });
   });

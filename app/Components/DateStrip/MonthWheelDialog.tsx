@@ -18,18 +18,23 @@ export function MonthWheelDialog({
   onConfirm,
   onDismiss,
 }: MonthWheelDialogProps): ReactNode {
-  const initial = getDateParts(initialDate);
-  const [month, setMonth] = useState(initial.month);
-  const [year, setYear] = useState(initial.year);
+  const initialParts = getDateParts(initialDate);
+  const [month, setMonth] = useState(initialParts.month);
+  const [year, setYear] = useState(initialParts.year);
 
   return (
     <WheelDialog
       title="Go to month"
-      onDone={() => onConfirm(createClampedDate(year, month, initial.day))}
+      onDone={() => onConfirm(createClampedDate(year, month, initialParts.day))}
       onDismiss={onDismiss}
     >
       <Wheel label="Month" options={MONTH_OPTIONS} value={month} onChange={setMonth} />
-      <Wheel label="Year" options={listYearOptions(initial.year)} value={year} onChange={setYear} />
+      <Wheel
+        label="Year"
+        options={listYearOptions(initialParts.year)}
+        value={year}
+        onChange={setYear}
+      />
     </WheelDialog>
   );
 }

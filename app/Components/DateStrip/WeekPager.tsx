@@ -25,6 +25,8 @@ export function WeekPager({ weeks, selectedDate, selectedWeekIndex }: WeekPagerP
 
   return (
     <ScrollView
+      // Android clamps an offset to the previous content width unless the view is new.
+      key={weeks.length}
       ref={scrollView}
       testID="week-pager"
       horizontal

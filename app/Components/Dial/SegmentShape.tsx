@@ -43,7 +43,8 @@ export function SegmentShape({ segment, colors, title, motion }: SegmentShapePro
   });
   const titleProps = useAnimatedProps(() => {
     const { labelOpacity, displacement } = frame.get();
-    return { opacity: labelOpacity * clampNumber(1 - 2 * displacement, 0, 1) };
+    // On Android, a group with `opacity` allocates a dial-sized bitmap on each frame.
+    return { fillOpacity: labelOpacity * clampNumber(1 - 2 * displacement, 0, 1) };
   });
 
   return (

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
+import { useInitialFocus } from '@Hooks/useInitialFocus';
 
 import { AppText } from '../AppText';
 import { Button } from '../Controls/Button';
@@ -25,6 +26,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const palette = usePalette();
+  const heading = useInitialFocus();
   const insets = useSafeAreaInsets();
 
   return (
@@ -42,7 +44,7 @@ export function Dialog({
         style={[styles.card, { backgroundColor: palette.background, borderColor: palette.border }]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <View style={styles.text}>
+          <View ref={heading} accessible style={styles.text}>
             <AppText role="heading" variant="title" isCentered>
               {title}
             </AppText>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
+import { useInitialFocus } from '@Hooks/useInitialFocus';
 import type { DialogResultProps } from '@Types/Dialogs';
 import type { IconName } from '@Types/Icons';
 
@@ -28,6 +29,7 @@ interface PopoverMenuProps extends DialogResultProps<MenuItem> {
 export function PopoverMenu({ anchor, items, onConfirm, onDismiss }: PopoverMenuProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const firstItem = useInitialFocus();
   const container = useRef<View>(null);
   const [top, setTop] = useState<number>();
 
@@ -57,9 +59,10 @@ export function PopoverMenu({ anchor, items, onConfirm, onDismiss }: PopoverMenu
             { top, opacity: top === undefined ? 0 : 1, borderColor: palette.border },
           ]}
         >
-          {items.map((item) => (
+          {items.map((item, index) => (
             <ListRow
               key={item.label}
+              ref={index === 0 ? firstItem : undefined}
               role="menuitem"
               label={item.label}
               leading={<Icon name={item.icon} tone="accentText" />}

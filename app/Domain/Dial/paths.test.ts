@@ -63,6 +63,12 @@ describe('createSectorPath', () => {
     );
   });
 
+  it('draws a line instead of a zero-length arc where the inner corners meet', () => {
+    const path = createSectorPath({ startMin: 705, endMin: 725, ...getRing(0, 2) });
+
+    expect(path.replace(/[^A-Z]/g, '')).toBe('MAAALALAZ');
+  });
+
   it('omits the two corner arcs of a square edge', () => {
     const path = createSectorPath({ startMin: 1380, endMin: 1440, ...getRing(0, 2) }, false, true);
 

@@ -7,6 +7,8 @@ const CORNER_RADIUS = 5;
 /** Separates adjacent sectors. It takes at most `MAX_INSET_RATIO` of a short sector. */
 const EDGE_INSET = 0.8;
 const MAX_INSET_RATIO = 0.08;
+/** A shorter arc becomes a line: on iOS, rounding can turn it into a full circle. */
+const MIN_ARC_MINUTES = 0.1;
 const COORDINATE_PRECISION = 10_000;
 
 function formatPoint(minuteOfDay: number, radius: number): string {
@@ -17,7 +19,9 @@ function formatPoint(minuteOfDay: number, radius: number): string {
 
 function formatArc(fromMinute: number, toMinute: number, radius: number): string {
   'worklet';
-  const largeArcFlag = Math.abs(toMinute - fromMinute) > MINUTES_PER_DAY / 2 ? 1 : 0;
+  const minuteCount = Math.abs(toMinute - fromMinute);
+  if (minuteCount < MIN_ARC_MINUTES) return `L${formatPoint(toMinute, radius)}`;
+  const largeArcFlag = minuteCount > MINUTES_PER_DAY / 2 ? 1 : 0;
   const sweepFlag = toMinute > fromMinute ? 1 : 0;
   return `A${radius} ${radius} 0 ${largeArcFlag} ${sweepFlag} ${formatPoint(toMinute, radius)}`;
 }
@@ -63,7 +67,7 @@ export function createSectorPath(
   'worklet';
   const { innerRadius, outerRadius } = sector;
   const minuteCount = sector.endMin - sector.startMin;
-  if (minuteCount < 0.01) return 'M0 0';
+  if (minuteCount < MIN_ARC_MINUTES) return 'M0 0';
   if (minuteCount >= MINUTES_PER_DAY) {
     return formatCircle(outerRadius, 1) + formatCircle(innerRadius, 0);
   }

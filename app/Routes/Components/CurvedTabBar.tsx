@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
@@ -22,20 +23,23 @@ export function CurvedTabBar({ state, navigation }: BottomTabBarProps): ReactNod
   return (
     <View style={[styles.container, { height }]}>
       <TabBarBackground height={height} />
-      <View role="tablist" style={styles.tabs}>
-        <TabButton
-          label="Dial"
-          icon="time"
-          isSelected={routeName === 'Dial'}
-          onPress={() => navigation.navigate('Dial')}
-        />
-        <TabButton
-          label="List"
-          icon="list"
-          isSelected={routeName === 'DayList'}
-          onPress={() => navigation.navigate('DayList')}
-        />
-      </View>
+      {/* On Android, a view with no handler or background lets touches reach the dial beneath. */}
+      <GestureDetector gesture={Gesture.Manual()}>
+        <View role="tablist" collapsable={false} style={styles.tabs}>
+          <TabButton
+            label="Dial"
+            icon="time"
+            isSelected={routeName === 'Dial'}
+            onPress={() => navigation.navigate('Dial')}
+          />
+          <TabButton
+            label="List"
+            icon="list"
+            isSelected={routeName === 'DayList'}
+            onPress={() => navigation.navigate('DayList')}
+          />
+        </View>
+      </GestureDetector>
       <Touchable
         aria-label="Add task"
         onPress={openNewTask}

@@ -13,11 +13,11 @@ const NOTCH_HALF_WIDTH = 60;
 const NOTCH_CURVES = 'c26 0 18 38 60 38 c42 0 34 -38 60 -38';
 
 function createBarPath(width: number, height: number): string {
-  const corner = RADIUS.sheet;
+  const cornerRadius = RADIUS.sheet;
   return [
-    `M0 ${height}V${BAR_TOP + corner}q0 ${-corner} ${corner} ${-corner}`,
+    `M0 ${height}V${BAR_TOP + cornerRadius}q0 ${-cornerRadius} ${cornerRadius} ${-cornerRadius}`,
     `H${width / 2 - NOTCH_HALF_WIDTH}${NOTCH_CURVES}`,
-    `H${width - corner}q${corner} 0 ${corner} ${corner}V${height}Z`,
+    `H${width - cornerRadius}q${cornerRadius} 0 ${cornerRadius} ${cornerRadius}V${height}Z`,
   ].join('');
 }
 

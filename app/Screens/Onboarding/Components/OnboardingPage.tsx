@@ -22,22 +22,19 @@ export function OnboardingPage({
 }: OnboardingContent & { isCurrent: boolean }): ReactNode {
   const { width, height } = useSafeAreaFrame();
   return (
-    <ScrollView
-      aria-hidden={!isCurrent}
-      alwaysBounceVertical={false}
-      style={{ width }}
-      contentContainerStyle={styles.page}
-    >
-      <View aria-hidden style={styles.illustration}>
-        <Illustration size={Math.min(width - 2 * SPACING.xxl, height - CONTENT_HEIGHT)} />
-      </View>
-      <AppText role="heading" variant="display" isCentered maxFontSizeMultiplier={1.5}>
-        {title}
-      </AppText>
-      <AppText variant="paragraph" tone="mutedText" isCentered style={styles.message}>
-        {message}
-      </AppText>
-    </ScrollView>
+    <View aria-hidden={!isCurrent} style={{ width }}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
+        <View aria-hidden style={styles.illustration}>
+          <Illustration size={Math.min(width - 2 * SPACING.xxl, height - CONTENT_HEIGHT)} />
+        </View>
+        <AppText role="heading" variant="display" isCentered maxFontSizeMultiplier={1.5}>
+          {title}
+        </AppText>
+        <AppText variant="paragraph" tone="mutedText" isCentered style={styles.message}>
+          {message}
+        </AppText>
+      </ScrollView>
+    </View>
   );
 }
 
