@@ -25,6 +25,8 @@ export interface TaskDraft {
   notes: string;
   done: boolean;
   recurrence: RecurrencePattern | null;
+  /** Whether the task belonged to a series when the draft was created. */
+  isOccurrence: boolean;
 }
 
 function getTimeFields({
@@ -46,6 +48,7 @@ export function createDraft(input: TaskInput): TaskDraft {
     notes,
     done,
     recurrence,
+    isOccurrence: recurrence !== null,
   };
 }
 
@@ -100,14 +103,13 @@ function setDraftWeekdays(draft: TaskDraft, weekdays: readonly number[]): TaskDr
   };
 }
 
-/** In a weekly pattern, the weekday of the new date replaces that of the previous date. */
+/** The preselected weekday of a new weekly pattern follows the date. */
 export function setDraftDate(draft: TaskDraft, date: IsoDate): TaskDraft {
-  const weekdays = draft.recurrence?.weekdays ?? [];
-  if (weekdays.includes(getWeekday(date))) return { ...draft, date };
-  return setDraftWeekdays(
-    { ...draft, date },
-    weekdays.map((weekday) => (weekday === getWeekday(draft.date) ? getWeekday(date) : weekday)),
-  );
+  const isPreselected =
+    !draft.isOccurrence && draft.recurrence?.weekdays.join() === String(getWeekday(draft.date));
+  return isPreselected
+    ? setDraftWeekdays({ ...draft, date }, [getWeekday(date)])
+    : { ...draft, date };
 }
 
 export function toggleDraftWeekday(draft: TaskDraft, weekday: number): TaskDraft {
@@ -142,13 +144,6 @@ export function isDraftChanged(draft: TaskDraft, initialDraft: TaskDraft): boole
   return JSON.stringify(draft) !== JSON.stringify(initialDraft);
 }
 
-/** Ignores the weekday change that `setDraftDate` makes. */
 export function isRecurrenceChanged(draft: TaskDraft, initialDraft: TaskDraft): boolean {
-  const unchangedPatterns = [
-    initialDraft.recurrence,
-    setDraftDate(initialDraft, draft.date).recurrence,
-  ];
-  return !unchangedPatterns.some(
-    (pattern) => JSON.stringify(pattern) === JSON.stringify(draft.recurrence),
-  );
+  return JSON.stringify(draft.recurrence) !== JSON.stringify(initialDraft.recurrence);
 }

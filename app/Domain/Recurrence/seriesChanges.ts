@@ -1,22 +1,11 @@
-import type { IsoDate, Plan, RecurrencePattern, RecurrenceSeries, Task } from '@Types/Records';
-import type { ChangeContext, PlanChange, PlannedTask, TaskInput } from '@Types/Schedule';
+import type { IsoDate, Plan, RecurrenceSeries, Task } from '@Types/Records';
+import type { ChangeContext, PlanChange, PlannedTask } from '@Types/Schedule';
 import { addDays } from '@Utils/dates';
 
 import { applyTaskInput, extractTemplate, upsertRecord } from '../taskRecords';
-import { findFirstOccurrence, getDayOfMonth } from './expansion';
-import {
-  addException,
-  createSeriesRecord,
-  getOccurrenceDate,
-  getRootSeriesId,
-  listSeriesParts,
-} from './seriesRecords';
-
-interface OccurrenceEdit {
-  series: RecurrenceSeries;
-  occurrence: PlannedTask;
-  input: TaskInput;
-}
+import { indexSeries, listOccurrences } from './expansion';
+import { createNextPart, type OccurrenceEdit } from './nextPart';
+import { addException, getOccurrenceDate, listSeriesParts } from './seriesRecords';
 
 interface SeriesSplit {
   /** The plan without the occurrences, stored or virtual, on or after the split date. */
@@ -59,34 +48,20 @@ function isUnmodifiedOccurrence(plan: Plan, task: Task): boolean {
   return JSON.stringify(extractTemplate(task)) === JSON.stringify(extractTemplate(template));
 }
 
-/** Adds `series` to the plan with `task` as its stored first occurrence. */
-export function addSeriesWithTask(plan: Plan, series: RecurrenceSeries, task: Task): PlanChange {
-  const savedTask = { ...task, seriesId: series.id, occurrenceDate: series.startDate };
+/** Adds `series` to the plan with `task` as its stored occurrence of `occurrenceDate`. */
+export function addSeriesWithTask(
+  plan: Plan,
+  series: RecurrenceSeries,
+  task: Task,
+  occurrenceDate: IsoDate = series.startDate,
+): PlanChange {
+  const savedTask = { ...task, seriesId: series.id, occurrenceDate };
   return {
     plan: {
       tasks: upsertRecord(plan.tasks, savedTask),
-      series: [...plan.series, addException(series, series.startDate)],
+      series: [...plan.series, addException(series, occurrenceDate)],
     },
     savedTask,
-  };
-}
-
-function createNextPart(
-  { series, occurrence, input }: OccurrenceEdit,
-  recurrence: RecurrencePattern,
-  context: ChangeContext,
-): RecurrenceSeries {
-  const splitDate = getOccurrenceDate(occurrence);
-  const isDateChanged = input.date !== occurrence.date;
-  const keepsDayOfMonth =
-    !isDateChanged && series.rule === 'monthly' && recurrence.rule === 'monthly';
-  const part = createSeriesRecord(input, recurrence, context);
-  return {
-    ...part,
-    rootSeriesId: getRootSeriesId(series),
-    // A start before `splitDate` would duplicate the occurrences of the earlier part.
-    startDate: isDateChanged && input.date > splitDate ? input.date : splitDate,
-    dayOfMonth: keepsDayOfMonth ? getDayOfMonth(series) : part.dayOfMonth,
   };
 }
 
@@ -109,8 +84,9 @@ export function updateFutureOccurrences(
   }
 
   const regeneratedDates = unmodifiedTasks.map(getOccurrenceDate);
+  const hasEarlierPart = listSeriesParts(earlierPlan.series, edit.series).length > 0;
   const nextPart = {
-    ...createNextPart(edit, input.recurrence, context),
+    ...createNextPart(edit, input.recurrence, hasEarlierPart, context),
     exceptions: laterExceptions.filter((date) => !regeneratedDates.includes(date)),
   };
   const tasks = [
@@ -118,15 +94,22 @@ export function updateFutureOccurrences(
     ...modifiedTasks.map((task) => ({ ...task, seriesId: nextPart.id })),
   ];
 
-  const firstOccurrence = findFirstOccurrence(nextPart);
-  if (!storedTask && !input.done && firstOccurrence?.date === input.date) {
+  const [virtualTask] = listOccurrences([indexSeries(nextPart)], input.date);
+  if (!storedTask && !input.done && virtualTask) {
     return {
       plan: { tasks, series: [...earlierPlan.series, nextPart] },
-      savedTask: firstOccurrence,
+      savedTask: virtualTask,
     };
   }
   const savedTask = applyTaskInput(storedTask, input, context);
-  return addSeriesWithTask({ tasks, series: earlierPlan.series }, nextPart, savedTask);
+  const isMovedIntoPart = input.date !== occurrence.date && input.date > nextPart.startDate;
+  const occurrenceDate = isMovedIntoPart ? input.date : nextPart.startDate;
+  return addSeriesWithTask(
+    { tasks, series: earlierPlan.series },
+    nextPart,
+    savedTask,
+    occurrenceDate,
+  );
 }
 
 /** Removes `occurrence` and every later one. Later done tasks remain, as plain tasks. */

@@ -111,6 +111,46 @@ describe('editing all future occurrences', () => {
     ]);
   });
 
+  it.each([false, true])(
+    'moves one weekday of a timetable and keeps the others (done: %s)',
+    (done) => {
+      storeSeries({ rule: 'weekly', weekdays: [1, 3] });
+
+      editOccurrence('2027-01-18', 'future', { date: '2027-01-21', done });
+
+      expect(listJanuary().slice(4)).toEqual([
+        '01-20 9:00',
+        '01-21 9:00',
+        '01-27 9:00',
+        '01-28 9:00',
+      ]);
+    },
+  );
+
+  it('moves the original weekday of an occurrence that was moved before', () => {
+    editOccurrence('2027-01-18', 'single', { date: '2027-01-19' });
+
+    editOccurrence('2027-01-19', 'future', { date: '2027-01-21' });
+
+    expect(listJanuary().slice(2)).toEqual(['01-21 9:00', '01-28 9:00']);
+  });
+
+  it('starts the series earlier when its first occurrence moves earlier', () => {
+    storeSeries({ rule: 'daily', startDate: '2027-01-31' });
+
+    editOccurrence('2027-01-31', 'future', { date: '2027-01-29' });
+
+    expect(listJanuary()).toEqual(['01-29 9:00', '01-30 9:00', '01-31 9:00']);
+  });
+
+  it('does not propagate an earlier change to the opened occurrence', () => {
+    editOccurrence('2027-01-18', 'single', { title: 'Exam' });
+
+    editOccurrence('2027-01-18', 'future', { startMin: 600 });
+
+    expect(getTaskOn(store, '2027-01-25')).toMatchObject({ title: 'Stand-up', startMin: 600 });
+  });
+
   it('ends the series at the occurrence when the recurrence is removed', () => {
     editOccurrence('2027-01-11', 'future', { recurrence: null });
 

@@ -53,7 +53,9 @@ export function useTaskForm(params: TaskSheetParams): TaskForm {
   const { errors, input } = validateDraft(draft, initialDraft);
 
   function requestScope(task: PlannedTask): Promise<EditScope | undefined> {
-    if (!initialDraft.recurrence || !isRecurrenceChanged(draft, initialDraft)) {
+    // No later occurrence can follow a task that has moved past the end of its series.
+    if (draft.date > (draft.recurrence?.endDate ?? draft.date)) return Promise.resolve('single');
+    if (!draft.isOccurrence || !isRecurrenceChanged(draft, initialDraft)) {
       return requestEditScope(task);
     }
     return chooseOption<EditScope>({

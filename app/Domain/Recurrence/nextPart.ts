@@ -1,0 +1,82 @@
+import { DAYS_PER_WEEK } from '@Constants/Time';
+import type { IsoDate, RecurrencePattern, RecurrenceSeries, TaskTemplate } from '@Types/Records';
+import type { ChangeContext, PlannedTask, TaskInput } from '@Types/Schedule';
+import { countDaysBetween, getWeekday } from '@Utils/dates';
+
+import { getDayOfMonth } from './expansion';
+import { createSeriesRecord, getOccurrenceDate, getRootSeriesId } from './seriesRecords';
+
+export interface OccurrenceEdit {
+  series: RecurrenceSeries;
+  occurrence: PlannedTask;
+  input: TaskInput;
+}
+
+/** Applies only the differences between `before` and `after`, so one-off edits do not spread. */
+function mergeTemplate(
+  base: TaskTemplate,
+  before: TaskTemplate,
+  after: TaskTemplate,
+): TaskTemplate {
+  function getField<Key extends keyof TaskTemplate>(key: Key): TaskTemplate[Key] {
+    return after[key] === before[key] ? base[key] : after[key];
+  }
+  return {
+    title: getField('title'),
+    startMin: getField('startMin'),
+    durationMin: getField('durationMin'),
+    colorHex: getField('colorHex'),
+    iconKey: getField('iconKey'),
+    notes: getField('notes'),
+  };
+}
+
+/** Unless the user edited `weekdays`, a new date replaces the occurrence's weekday among them. */
+function moveWeekday({ series, occurrence, input }: OccurrenceEdit, weekdays: number[]): number[] {
+  const isPatternEdited = weekdays.join() !== series.weekdays.join();
+  const newWeekday = getWeekday(input.date);
+  if (isPatternEdited || input.date === occurrence.date || weekdays.includes(newWeekday)) {
+    return weekdays;
+  }
+  const originalWeekday = getWeekday(getOccurrenceDate(occurrence));
+  return weekdays.map((weekday) => (weekday === originalWeekday ? newWeekday : weekday)).sort();
+}
+
+function getStartDate(
+  { occurrence, input }: OccurrenceEdit,
+  weekdays: number[],
+  hasEarlierPart: boolean,
+): IsoDate {
+  const splitDate = getOccurrenceDate(occurrence);
+  if (input.date === occurrence.date) return splitDate;
+  // A start before `splitDate` would duplicate the occurrences of the earlier part.
+  if (input.date < splitDate) return hasEarlierPart ? splitDate : input.date;
+  // Moving one weekday of a timetable keeps the other weekdays that lie in between.
+  const isWeekdayMove =
+    weekdays.length > 1 &&
+    countDaysBetween(splitDate, input.date) < DAYS_PER_WEEK &&
+    !weekdays.includes(getWeekday(splitDate));
+  return isWeekdayMove ? splitDate : input.date;
+}
+
+/** Returns the series that continues `edit.series` from the edited occurrence onward. */
+export function createNextPart(
+  edit: OccurrenceEdit,
+  recurrence: RecurrencePattern,
+  hasEarlierPart: boolean,
+  context: ChangeContext,
+): RecurrenceSeries {
+  const { series, occurrence, input } = edit;
+  const part = createSeriesRecord(input, recurrence, context);
+  const weekdays = moveWeekday(edit, part.weekdays);
+  const keepsDayOfMonth =
+    input.date === occurrence.date && series.rule === 'monthly' && part.rule === 'monthly';
+  return {
+    ...part,
+    rootSeriesId: getRootSeriesId(series),
+    weekdays,
+    dayOfMonth: keepsDayOfMonth ? getDayOfMonth(series) : part.dayOfMonth,
+    startDate: getStartDate(edit, weekdays, hasEarlierPart),
+    template: mergeTemplate(series.template, occurrence, input),
+  };
+}
