@@ -5,7 +5,7 @@ import type { PlannerData, Settings } from '@Types/Records';
 import type { KeyValueStorage } from '@Types/Services';
 
 import { type ParsedValue, parseRecordList, parseSettings } from './parseStoredValue';
-import { rollBackTransaction } from './transaction';
+import { readCommittedValue } from './transaction';
 
 const invalidRecordSchema = v.object({ key: v.string(), text: v.string() });
 
@@ -31,14 +31,13 @@ function appendInvalidRecords(
   return JSON.stringify([...stored.value, ...unreadableRecords, ...newRecords]);
 }
 
-/** Reads and validates every key. Throws on a newer schema, before it changes anything. */
+/** Reads and validates every key. It writes nothing, and throws on a newer schema. */
 export function loadData(storage: KeyValueStorage, defaultSettings: Settings): LoadResult {
   if (hasNewerSchema(storage)) {
     throw new RangeError(
       `schemaVersion must be at most ${SCHEMA_VERSION}, received ${storage.get('schemaVersion')}`,
     );
   }
-  rollBackTransaction(storage);
 
   const invalidRecords: InvalidRecord[] = [];
   const pendingValues: Record<string, string> = {};
@@ -47,7 +46,7 @@ export function loadData(storage: KeyValueStorage, defaultSettings: Settings): L
     key: keyof PlannerData,
     parseText: (text: string | undefined) => ParsedValue<Value>,
   ): Value {
-    const { value, invalidTexts } = parseText(storage.get(key));
+    const { value, invalidTexts } = parseText(readCommittedValue(storage, key));
     for (const text of invalidTexts) invalidRecords.push({ key, text });
     if (invalidTexts.length > 0) pendingValues[key] = JSON.stringify(value);
     return value;
@@ -62,12 +61,12 @@ export function loadData(storage: KeyValueStorage, defaultSettings: Settings): L
 
   if (invalidRecords.length > 0) {
     pendingValues.invalidRecords = appendInvalidRecords(
-      storage.get('invalidRecords'),
+      readCommittedValue(storage, 'invalidRecords'),
       invalidRecords,
     );
   }
   // MMKV overwrites a file that has only one key in place, so these two are written together.
-  if (storage.get('schemaVersion') !== String(SCHEMA_VERSION)) {
+  if (readCommittedValue(storage, 'schemaVersion') !== String(SCHEMA_VERSION)) {
     pendingValues.schemaVersion = String(SCHEMA_VERSION);
     pendingValues.settings = JSON.stringify(data.settings);
   }

@@ -11,6 +11,7 @@ import { createFreeStore, getData, openStore, restartStore } from '@Test/testSto
 import { eraseAllData } from '../Actions/settingsActions';
 import { addTask } from '../Actions/taskActions';
 import { createPlannerStore } from '../plannerStore';
+import { serializeJournal } from './journal';
 
 const fixtureValues = Object.fromEntries(
   Object.entries(fixture).map(([key, value]) => [key, JSON.stringify(value)]),
@@ -59,6 +60,14 @@ describe('loading', () => {
 
   it('writes schemaVersion and settings on a fresh install', () => {
     expect(Object.keys(openStore({}).storage.getSnapshot())).toEqual(['schemaVersion', 'settings']);
+  });
+
+  it('reads the values before an interrupted transaction even if storage is full', () => {
+    const rollbackJournal = serializeJournal(new Map([['tasks', fixtureValues.tasks]]));
+    const storage = createMemoryStorage({ ...fixtureValues, tasks: '[]', rollbackJournal });
+    injectWriteFaults(storage);
+
+    expect(createPlannerStore(storage, createFakeSystem()).getState().tasks).toEqual(fixture.tasks);
   });
 
   it('does not change data that has a newer schemaVersion', () => {

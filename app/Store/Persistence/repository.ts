@@ -36,7 +36,7 @@ export function openRepository(
     return true;
   }
 
-  /** On failure the values stay pending, and the next write includes them. */
+  /** Also rolls back an interrupted transaction. After a failure, the next write retries both. */
   function flushPendingValues(): void {
     writeData({});
   }
