@@ -16,12 +16,16 @@ export function assignLayers(intervals: readonly Interval[]): number[] {
 
   const layerIndexes = new Array<number>(count);
   const layerEnds: number[] = [];
+  let layerIndex = 0;
+  let previousStartMin = 0;
   for (let rank = 0; rank < count; rank++) {
     const index = (sortKeys[rank] ?? 0) % count;
     const interval = intervals[index];
     if (!interval) continue;
     const { startMin, endMin } = interval;
-    let layerIndex = 0;
+    // At an unchanged start, the layers that were just scanned are still occupied.
+    if (startMin !== previousStartMin) layerIndex = 0;
+    previousStartMin = startMin;
     while ((layerEnds[layerIndex] ?? 0) > startMin) layerIndex++;
     layerEnds[layerIndex] = endMin;
     layerIndexes[index] = layerIndex;
