@@ -30,5 +30,5 @@ export const COMPACT_FONT_SCALE = 1.3;
 
 export const TRANSITION_DURATION_MS = 200;
 
-/** `clearance` is the height above the bottom inset that the bar and its "+" button cover. */
-export const TAB_BAR = { height: 52, addButtonSize: 58, clearance: 86 } as const;
+/** `contentInset` is the height above the bottom inset that the bar and its "+" button cover. */
+export const TAB_BAR = { height: 52, addButtonSize: 58, contentInset: 86 } as const;

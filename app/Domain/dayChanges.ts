@@ -4,11 +4,11 @@ import type { ChangeContext, PlannedTask, WallClockTime } from '@Types/Schedule'
 import { addDays } from '@Utils/dates';
 
 import { getTaskInput, updatePlanTask } from './planChanges';
-import { listDateTasks, type Schedule } from './schedule';
+import { listDayEntries, type Schedule } from './schedule';
 import { createTaskRecord, updateTaskRecord } from './taskRecords';
 import { crossesMidnight } from './timeSlots';
 
-export type ShiftSkipReason = 'done' | 'imported' | 'midnight' | 'readOnly';
+export type ShiftSkipReason = 'done' | 'imported' | 'midnight' | 'continuation' | 'readOnly';
 
 interface ShiftQuery {
   now: WallClockTime;
@@ -24,9 +24,10 @@ export interface ShiftSelection {
 
 function getSkipReason(
   task: PlannedTask,
-  { delayMin, isPro }: ShiftQuery,
+  { now, delayMin, isPro }: ShiftQuery,
 ): ShiftSkipReason | undefined {
   if (task.done) return 'done';
+  if (task.date !== now.date) return 'continuation';
   if (task.sourceEventId !== undefined) return 'imported';
   if (task.isVirtual && !isPro) return 'readOnly';
   const shiftedSlot = { startMin: task.startMin + delayMin, durationMin: task.durationMin };
@@ -37,8 +38,8 @@ function getSkipReason(
 /** Partitions today's tasks that have not ended into those that can shift and those that stay. */
 export function selectShiftableTasks(schedule: Schedule, query: ShiftQuery): ShiftSelection {
   const selection: ShiftSelection = { tasks: [], skipReasons: [] };
-  for (const task of listDateTasks(schedule, query.now.date)) {
-    if (task.startMin + task.durationMin <= query.now.minuteOfDay) continue;
+  for (const { task, endMin } of listDayEntries(schedule, query.now.date)) {
+    if (endMin <= query.now.minuteOfDay) continue;
     const skipReason = getSkipReason(task, query);
     if (skipReason) selection.skipReasons.push(skipReason);
     else selection.tasks.push(task);

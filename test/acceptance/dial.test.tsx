@@ -116,3 +116,12 @@ it('marks a task done with one tap', async () => {
 
   expect(getStoredData(services).tasks).toMatchObject([{ done: true }]);
 });
+
+it('shows a completed card briefly before removing it', async () => {
+  await launchApp({ tasks: [createTask()] });
+
+  await pressControl('Mark Deep work done', 'checkbox');
+
+  expect(screen.getByRole('checkbox')).toBeChecked();
+  expect(await screen.findByText('All done for today')).toBeOnTheScreen();
+});

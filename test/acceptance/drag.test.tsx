@@ -155,6 +155,15 @@ describe('the Undo toast', () => {
     expect(getStoredData(services).tasks).toEqual([task]);
   });
 
+  it('hides when the Task sheet opens', async () => {
+    await launchApp(data);
+    await dragSegment(9.5, 11.5);
+
+    await tapDial(11.5);
+
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
   it('hides after a later write', async () => {
     await launchApp(data);
     await dragSegment(9.5, 11.5);

@@ -5,6 +5,7 @@ const REASON_FORMATTERS: Record<ShiftSkipReason, (count: number) => string> = {
   done: (count) => formatCount(count, 'done task'),
   imported: (count) => formatCount(count, 'imported event'),
   midnight: (count) => `${formatCount(count, 'task')} that would cross midnight`,
+  continuation: (count) => `${formatCount(count, 'task')} from yesterday`,
   readOnly: (count) => formatCount(count, 'repeating task'),
 };
 

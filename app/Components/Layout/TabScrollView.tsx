@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@Constants/Tokens';
-import { useTabBarClearance } from '@Hooks/useTabBarClearance';
+import { useTabBarInset } from '@Hooks/useTabBarInset';
 
 /** The body of a tab. Its content scrolls clear of the tab bar, which overlays it. */
 export function TabScrollView(scrollViewProps: ScrollViewProps): ReactNode {
-  const paddingBottom = useTabBarClearance();
+  const paddingBottom = useTabBarInset();
   return (
     <ScrollView
       showsVerticalScrollIndicator={false}

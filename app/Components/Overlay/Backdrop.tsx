@@ -1,19 +1,9 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import {
-  BackHandler,
-  Pressable,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { BackHandler, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { TRANSITION_DURATION_MS } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
-
-/** The second tap of a double tap must not answer the dialog that the first one opened. */
-const INPUT_DELAY_MS = 300;
 
 interface BackdropProps extends PropsWithChildren {
   onDismiss: () => void;
@@ -23,12 +13,6 @@ interface BackdropProps extends PropsWithChildren {
 /** Dims the screen behind `children`. A tap on it, or the back button, calls `onDismiss`. */
 export function Backdrop({ onDismiss, style, children }: BackdropProps): ReactNode {
   const palette = usePalette();
-  const [isInputBlocked, setIsInputBlocked] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsInputBlocked(false), INPUT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -52,7 +36,6 @@ export function Backdrop({ onDismiss, style, children }: BackdropProps): ReactNo
         style={StyleSheet.absoluteFill}
       />
       {children}
-      {isInputBlocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Animated.View>
   );
 }

@@ -8,6 +8,7 @@ import type { DialogResultProps, Dialogs } from '@Types/Dialogs';
 
 import { ChoiceDialog } from './ChoiceDialog';
 import { Dialog } from './Dialog';
+import { InputBlocker } from './InputBlocker';
 import { RadioDialog } from './RadioDialog';
 
 /**
@@ -67,6 +68,7 @@ export function DialogHost({ children }: PropsWithChildren): ReactNode {
         {children}
       </View>
       {activeDialog && <Fragment key={activeDialog.key}>{activeDialog.element}</Fragment>}
+      <InputBlocker key={`blocker-${activeDialog?.key}`} />
     </DialogContext>
   );
 }

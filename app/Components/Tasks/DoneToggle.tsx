@@ -10,16 +10,20 @@ import { Icon } from '../Icon';
 interface DoneToggleProps {
   task: PlannedTask;
   color: string;
+  onToggled?: () => void;
 }
 
-export function DoneToggle({ task, color }: DoneToggleProps): ReactNode {
+export function DoneToggle({ task, color, onToggled }: DoneToggleProps): ReactNode {
   const { toggleDone } = useTaskCommands();
   return (
     <Touchable
       role="checkbox"
       aria-label={`Mark ${task.title} done`}
       aria-checked={task.done}
-      onPress={() => toggleDone(task)}
+      onPress={() => {
+        toggleDone(task);
+        onToggled?.();
+      }}
       style={styles.toggle}
     >
       <Icon name={task.done ? 'checkmark-circle' : 'ellipse-outline'} size={27} color={color} />

@@ -23,6 +23,7 @@ interface TaskCardProps extends PropsWithChildren {
   /** Set only on a card that expands when pressed. */
   isExpanded?: boolean;
   onPress: () => void;
+  onDoneToggled?: () => void;
 }
 
 export function TaskCard({
@@ -30,6 +31,7 @@ export function TaskCard({
   detail,
   isExpanded,
   onPress,
+  onDoneToggled,
   children,
 }: TaskCardProps): ReactNode {
   const palette = usePalette();
@@ -57,7 +59,7 @@ export function TaskCard({
             </AppText>
           </View>
         </Touchable>
-        <DoneToggle task={task} color={tint.graphic} />
+        <DoneToggle task={task} color={tint.graphic} onToggled={onDoneToggled} />
       </View>
       {children}
     </View>

@@ -53,6 +53,18 @@ describe('moving a segment', () => {
     );
   });
 
+  it('starts on a neighbour that lies under a handle of the selected segment', () => {
+    const targets = createHitTargets(
+      { durationMin: 30 },
+      { id: 'neighbour', startMin: 600, durationMin: 15 },
+    );
+
+    expect(startLongPressDrag(targets, targets.segments[0], getDialPoint(607, 132))).toMatchObject({
+      taskId: 'neighbour',
+      mode: 'move',
+    });
+  });
+
   it('does not start on a continuation', () => {
     const targets = createHitTargets({ date: YESTERDAY, startMin: 1380, durationMin: 240 });
 

@@ -45,16 +45,12 @@ export function startLongPressDrag(
   pointer: Point,
 ): DragState | null {
   'worklet';
-  if (selectedSegment && containsPoint(selectedSegment, pointer)) {
-    return createDrag(selectedSegment, 'move', pointer);
-  }
-  const handleDrag = startHandleDrag(targets, selectedSegment, pointer);
-  if (handleDrag) return handleDrag;
-
   const hit = findDialHit(targets, pointer);
-  return hit.kind === 'segment' && !hit.segment.isContinuation
-    ? createDrag(hit.segment, 'move', pointer)
-    : null;
+  const segment = hit.kind === 'segment' && !hit.segment.isContinuation ? hit.segment : undefined;
+  const moveDrag = segment ? createDrag(segment, 'move', pointer) : null;
+  // A handle's target may cover a neighbouring segment, which a long press must still move.
+  if (segment && containsPoint(segment, pointer)) return moveDrag;
+  return startHandleDrag(targets, selectedSegment, pointer) ?? moveDrag;
 }
 
 export function updateDrag(drag: DragState, pointer: Point): DragState {

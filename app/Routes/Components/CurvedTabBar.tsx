@@ -7,7 +7,7 @@ import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
 import { RADIUS, SPACING, TAB_BAR } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
-import { useTabBarClearance } from '@Hooks/useTabBarClearance';
+import { useTabBarInset } from '@Hooks/useTabBarInset';
 import { useTaskNavigation } from '@Hooks/useTaskNavigation';
 import { applyOpacity } from '@Utils/colors';
 
@@ -16,7 +16,7 @@ import { TabButton } from './TabButton';
 
 export function CurvedTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const palette = usePalette();
-  const height = useTabBarClearance();
+  const height = useTabBarInset();
   const { openNewTask } = useTaskNavigation();
   const routeName = state.routeNames[state.index];
 
@@ -63,11 +63,11 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     gap: TAB_BAR.addButtonSize + SPACING.xl,
-    marginTop: TAB_BAR.clearance - TAB_BAR.height,
+    marginTop: TAB_BAR.contentInset - TAB_BAR.height,
   },
   addButton: {
     position: 'absolute',
-    top: TAB_BAR.clearance - TAB_BAR.height - TAB_BAR.addButtonSize / 2,
+    top: TAB_BAR.contentInset - TAB_BAR.height - TAB_BAR.addButtonSize / 2,
     alignSelf: 'center',
     width: TAB_BAR.addButtonSize,
     height: TAB_BAR.addButtonSize,

@@ -8,7 +8,7 @@ import { RADIUS, TAB_BAR } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
 import { applyOpacity } from '@Utils/colors';
 
-const BAR_TOP = TAB_BAR.clearance - TAB_BAR.height;
+const BAR_TOP = TAB_BAR.contentInset - TAB_BAR.height;
 const NOTCH_HALF_WIDTH = 60;
 const NOTCH_CURVES = 'c26 0 18 38 60 38 c42 0 34 -38 60 -38';
 

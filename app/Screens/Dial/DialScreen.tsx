@@ -8,7 +8,7 @@ import { SPACING } from '@Constants/Tokens';
 import { useViewState } from '@Contexts/StoreProvider';
 import { useDayEntries } from '@Hooks/useDayEntries';
 import { useLayoutSize } from '@Hooks/useLayoutSize';
-import { useTabBarClearance } from '@Hooks/useTabBarClearance';
+import { useTabBarInset } from '@Hooks/useTabBarInset';
 import { clampNumber } from '@Utils/numbers';
 
 import { LiveDialSummary } from './Components/LiveDialSummary';
@@ -26,7 +26,7 @@ export function DialScreen(): ReactNode {
   const saveAnimation = useSaveAnimation();
   const frame = useSafeAreaFrame();
   const [viewport = frame, handleLayout] = useLayoutSize();
-  const visibleHeight = viewport.height - useTabBarClearance();
+  const visibleHeight = viewport.height - useTabBarInset();
   const dialSize = Math.round(
     clampNumber(visibleHeight, MIN_DIAL_SIZE, viewport.width - 2 * SPACING.md),
   );

@@ -19,7 +19,7 @@ import { usePlannerStore } from '@Contexts/StoreProvider';
 import { useResultHandler } from '@Hooks/useResultHandler';
 import { updateSettings } from '@Store/Actions/settingsActions';
 
-import { DragLesson } from './Components/DragLesson';
+import { DragTutorial } from './Components/DragTutorial';
 import { ImportIllustration } from './Components/ImportIllustration';
 import { type OnboardingContent, OnboardingPage } from './Components/OnboardingPage';
 import { PageDot } from './Components/PageDot';
@@ -34,7 +34,7 @@ const PAGES: readonly OnboardingContent[] = [
     title: 'Hold a task,\nthen drag it',
     message:
       'Try it above: press Gym until it lifts, and slide it round. Drag a handle to resize it.',
-    Illustration: DragLesson,
+    Illustration: DragTutorial,
   },
   {
     title: 'Your calendar,\nkept private',

@@ -1,10 +1,11 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { usePlannerState } from '@Contexts/StoreProvider';
+import { usePlannerState, usePlannerStore } from '@Contexts/StoreProvider';
 import { useInteractionLock } from '@Hooks/useInteractionLock';
 import { useTaskCommands } from '@Hooks/useTaskCommands';
+import { discardUndoSnapshot } from '@Store/Actions/taskActions';
 import { selectIsPro } from '@Store/selectors';
 import type { RootScreenProps } from '@Types/Navigation';
 
@@ -18,6 +19,7 @@ import { useTaskForm } from './Hooks/useTaskForm';
 export function TaskSheetScreen({ route: { params } }: RootScreenProps<'TaskSheet'>): ReactNode {
   const sheet = useRef<BottomSheet>(null);
   const titleInput = useRef<TextInput>(null);
+  const store = usePlannerStore();
   const isPro = usePlannerState(selectIsPro);
   const { requestDelete } = useTaskCommands();
   const { fieldProps, hasUnsavedChanges, submitForm } = useTaskForm(params);
@@ -27,6 +29,9 @@ export function TaskSheetScreen({ route: { params } }: RootScreenProps<'TaskShee
   );
   useInteractionLock();
   const task = params.mode === 'edit' ? params.task : undefined;
+
+  // An undo could remove the record that the sheet is editing.
+  useEffect(() => discardUndoSnapshot(store), [store]);
 
   function focusEmptyTitle(): void {
     if (!task && !hasUnsavedChanges) titleInput.current?.focus();

@@ -1,4 +1,4 @@
-import { createSeries, createTask, TODAY, TOMORROW } from '@Test/factories';
+import { createSeries, createTask, TODAY, TOMORROW, YESTERDAY } from '@Test/factories';
 import { createFreeStore, createProStore, listStartTimes } from '@Test/testStore';
 
 import { copyDayTasks, rescheduleIncompleteTasks, shiftRemainingTasks } from './dayActions';
@@ -41,6 +41,10 @@ describe('shiftRemainingTasks', () => {
     ['imported', { tasks: [createTask({ sourceEventId: 'event' })] }],
     ['midnight', { tasks: [createTask({ startMin: 1370 })] }],
     ['midnight', { tasks: [createTask({ startMin: 1430 })] }],
+    [
+      'continuation',
+      { tasks: [createTask({ date: YESTERDAY, startMin: 1380, durationMin: 720 })] },
+    ],
     ['readOnly', { series: [createSeries()] }],
   ])('leaves a task unchanged with the reason %s', (reason, data) => {
     expect(shiftRemainingTasks(createFreeStore(data), NOW, 15)).toMatchObject({

@@ -66,6 +66,10 @@ export function deleteTask(store: PlannerStore, task: PlannedTask, scope: EditSc
     : commitPlan(store, plan, { isUndoable: true });
 }
 
+export function discardUndoSnapshot(store: PlannerStore): void {
+  store.setState({ undoSnapshot: null });
+}
+
 /** Restores the undo snapshot, without the limit and Pro checks. */
 export function undoPlanChange(store: PlannerStore): ActionResult {
   return commitData(store, store.getState().undoSnapshot ?? {});

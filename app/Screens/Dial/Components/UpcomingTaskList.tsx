@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { DayActionsMenu } from '@Components/DayActions/DayActionsMenu';
 import { AnimatedRow } from '@Components/Layout/AnimatedRow';
@@ -15,6 +15,8 @@ import { formatDuration } from '@Utils/timeFormat';
 import { DayEndCard } from './DayEndCard';
 
 const MAX_CARD_COUNT = 2;
+/** A completed card stays this long, so that a double tap cannot reach the one after it. */
+const REMOVAL_DELAY_MS = 700;
 
 interface UpcomingTaskListProps {
   date: IsoDate;
@@ -25,7 +27,18 @@ export function UpcomingTaskList({ date, entries }: UpcomingTaskListProps): Reac
   const currentMinute = useCurrentMinute(date);
   const { openTask } = useTaskNavigation();
   const { taskCount, doneCount } = calculateDayTotals(entries);
-  const upcomingEntries = listUpcomingEntries(entries, currentMinute).slice(0, MAX_CARD_COUNT);
+  // An index, because completing a virtual occurrence changes its id.
+  const [toggledIndex, setToggledIndex] = useState<number>();
+  const upcomingEntries = listUpcomingEntries(entries, currentMinute);
+  const visibleEntries = entries
+    .filter((entry, index) => index === toggledIndex || upcomingEntries.includes(entry))
+    .slice(0, MAX_CARD_COUNT);
+
+  useEffect(() => {
+    if (toggledIndex === undefined) return;
+    const timer = setTimeout(() => setToggledIndex(undefined), REMOVAL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [toggledIndex]);
 
   return (
     <>
@@ -34,7 +47,7 @@ export function UpcomingTaskList({ date, entries }: UpcomingTaskListProps): Reac
         detail={taskCount > 0 ? `${doneCount} of ${taskCount} done` : undefined}
         action={<DayActionsMenu date={date} />}
       />
-      {upcomingEntries.map((entry) => {
+      {visibleEntries.map((entry) => {
         const remainingMin = getRemainingMinutes(entry, currentMinute);
         return (
           <AnimatedRow key={entry.task.id}>
@@ -44,11 +57,12 @@ export function UpcomingTaskList({ date, entries }: UpcomingTaskListProps): Reac
                 remainingMin === undefined ? undefined : `${formatDuration(remainingMin)} left`
               }
               onPress={() => openTask(entry.task)}
+              onDoneToggled={() => setToggledIndex(entries.indexOf(entry))}
             />
           </AnimatedRow>
         );
       })}
-      {upcomingEntries.length === 0 && <DayEndCard incompleteCount={taskCount - doneCount} />}
+      {visibleEntries.length === 0 && <DayEndCard incompleteCount={taskCount - doneCount} />}
     </>
   );
 }

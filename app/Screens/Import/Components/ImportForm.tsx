@@ -38,9 +38,9 @@ export function ImportForm({ calendars, weekRange }: ImportFormProps): ReactNode
   );
   const selection = useImportSelection(candidates);
   const checkedCount = selection.checkedCandidates.length;
-  const hasNothingNew = candidates.every(({ status }) => status === 'imported');
+  const areAllImported = candidates.every(({ status }) => status === 'imported');
 
-  const footer = hasNothingNew ? (
+  const footer = areAllImported ? (
     <Button variant="secondary" label="Done" onPress={() => navigation.goBack()} />
   ) : (
     <Button
@@ -77,7 +77,7 @@ export function ImportForm({ calendars, weekRange }: ImportFormProps): ReactNode
           message={`${formatCount(allDayCount, 'all-day event')} skipped`}
         />
       )}
-      {hasNothingNew && candidates.length > 0 && (
+      {areAllImported && candidates.length > 0 && (
         <InlineMessage kind="info" message="You are up to date. Everything here is on your dial." />
       )}
       {candidates.length === 0 && (

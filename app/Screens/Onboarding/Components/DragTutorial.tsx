@@ -14,7 +14,7 @@ import { getRing } from '@Domain/Dial/layout';
 import { createArcPath, createSectorPath } from '@Domain/Dial/paths';
 import { getDialPoint, getMiddleRadius } from '@Domain/Dial/polar';
 
-const LESSON_TASKS = [
+const TUTORIAL_TASKS = [
   {
     title: 'Deep work',
     startMin: 540,
@@ -30,10 +30,10 @@ const DESTINATION_PATH = createSectorPath({ startMin: 1200, endMin: 1320, ...OUT
 const HAND_POINT = getDialPoint(930, OUTER_RING.innerRadius - 14);
 
 /** A working dial with a hint that shows where to drag one of its tasks. */
-export function DragLesson({ size }: { size: number }): ReactNode {
+export function DragTutorial({ size }: { size: number }): ReactNode {
   const palette = usePalette();
   return (
-    <PreviewDial size={size} initialTasks={LESSON_TASKS}>
+    <PreviewDial size={size} initialTasks={TUTORIAL_TASKS}>
       <DialCanvas>
         <Path
           d={TRAIL_PATH}
