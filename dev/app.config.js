@@ -1,3 +1,11 @@
 const { name, slug, scheme, version, experiments } = require('../app.json').expo;
 
-module.exports = { name, slug, scheme, version, experiments, platforms: ['ios', 'android', 'web'] };
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  experiments,
+  platforms: ['ios', 'android', 'web'],
+  web: { favicon: require.resolve('../assets/icon.png') },
+};

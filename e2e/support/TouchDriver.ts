@@ -16,11 +16,13 @@ export class TouchDriver {
   ) {}
 
   async tapDial(hour: number, radius = OUTER_RING_RADIUS) {
+    await this.waitForDial();
     const { x, y } = await this.getDialPoint(hour, radius);
     await this.page.touchscreen.tap(x, y);
   }
 
   async longPressDial(hour: number, radius = OUTER_RING_RADIUS) {
+    await this.waitForDial();
     await this.dispatchTouch('touchStart', await this.getDialPoint(hour, radius));
     await expect(this.page.getByTestId('drag-label')).toBeVisible();
   }
@@ -45,6 +47,7 @@ export class TouchDriver {
   }
 
   async swipeElement(locator: Locator, deltaX: number, deltaY: number) {
+    await locator.hover({ trial: true });
     await this.pressElement(locator);
     for (let step = 0; step < STEP_COUNT; step++) {
       await this.dispatchTouch('touchMove', {
@@ -57,6 +60,11 @@ export class TouchDriver {
 
   async releaseTouch(type: 'touchEnd' | 'touchCancel' = 'touchEnd') {
     await this.session.send('Input.dispatchTouchEvent', { type, touchPoints: [] });
+  }
+
+  /** Resolves once nothing covers the dial. */
+  private async waitForDial() {
+    await this.page.getByTestId('dial').hover({ trial: true });
   }
 
   private async getDialPoint(hour: number, radius: number) {
