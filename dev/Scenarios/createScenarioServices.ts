@@ -26,6 +26,10 @@ function seedStorage(storage: KeyValueStorage, scenario: Scenario, today: IsoDat
   for (const [key, value] of Object.entries(values)) storage.set(key, value);
 }
 
+function throwStorageError(key: string): never {
+  throw new Error(`The scenario's storageMode fails this access to key ${key}`);
+}
+
 function openStorage(scenario: Scenario, dataScenarioKey: string, today: IsoDate): KeyValueStorage {
   const storage =
     scenario.storageMode === 'memory' ? createMemoryStorage() : createDeviceStorage('dayring-dev');
@@ -35,13 +39,9 @@ function openStorage(scenario: Scenario, dataScenarioKey: string, today: IsoDate
     seedStorage(storage, scenario, today);
     scenarioStorage.set('seededScenario', dataScenarioKey);
   }
-  if (scenario.storageMode !== 'full') return storage;
-  return {
-    ...storage,
-    set: (key) => {
-      throw new Error(`Cannot write key ${key}: storageMode is "full"`);
-    },
-  };
+  if (scenario.storageMode === 'full') return { ...storage, set: throwStorageError };
+  if (scenario.storageMode === 'unreadable') return { ...storage, get: throwStorageError };
+  return storage;
 }
 
 /** Returns the seeded storage and the configured fakes of the named scenarios. */

@@ -24,8 +24,8 @@ export interface Scenario {
   settings?: Partial<Settings>;
   /** Raw values that replace the seeded ones. */
   storedValues?: Record<string, string>;
-  /** `memory` is for data that outgrows a browser's localStorage; `full` fails every write. */
-  storageMode?: 'memory' | 'full';
+  /** `memory` is for data that outgrows a browser's localStorage. */
+  storageMode?: 'memory' | 'full' | 'unreadable';
   billingMode?: BillingMode;
   isProOwned?: boolean;
   getCalendarOptions?: (today: IsoDate) => Partial<FakeCalendarOptions>;
@@ -83,6 +83,7 @@ const FAKE_SCENARIOS: ScenarioTable = {
     getCalendarOptions: (today) => ({ events: createSampleEvents(today, 990) }),
   },
   'notifications-denied': { areNotificationsDenied: true },
+  'storage-unreadable': { storageMode: 'unreadable' },
   'storage-full': { storageMode: 'full' },
 };
 

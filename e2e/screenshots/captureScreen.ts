@@ -3,7 +3,9 @@ import path from 'node:path';
 import type { AppDriver } from '../support/AppDriver';
 import { test } from '../support/fixtures';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+export function getScreenshotPath(name: string) {
+  return path.join(__dirname, '../../screenshots', test.info().project.name, `${name}.png`);
+}
 
 /** Runs in the page. A browser has no system text size, so this scales text as a phone would. */
 function applyTextScale(textScale: number) {
@@ -26,7 +28,7 @@ export async function captureScreen(app: AppDriver, name: string) {
     await app.page.evaluate(applyTextScale, project.metadata.textScale);
     await app.waitForAnimations();
   }
-  await app.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+  await app.page.screenshot({ path: getScreenshotPath(name) });
 }
 
 /** Defines a test that opens `scenario`, taps `buttonNames` in order and captures the result. */

@@ -1,3 +1,4 @@
+import { AppDriver } from '../support/AppDriver';
 import { test } from '../support/fixtures';
 import { captureScreen, defineScreen } from './captureScreen';
 
@@ -29,6 +30,13 @@ defineScreen('dial-month-grid', 'pro', 'Show month', /^Thursday 7 January/);
 defineScreen('dial-month-wheel', 'sample', /choose month/);
 defineScreen('error-damaged-data', 'storage-damaged');
 defineScreen('error-newer-data', 'storage-newer');
+
+// React logs the caught error, which the `app` fixture would report as a failure.
+test('error boundary', async ({ page, baseScenario }) => {
+  const app = new AppDriver(page, baseScenario);
+  await app.openScenario('storage-unreadable');
+  await captureScreen(app, 'error-boundary');
+});
 
 test('end of the day', async ({ app }) => {
   await app.openScenario('consultant', '2027-01-13T21:40:00Z');

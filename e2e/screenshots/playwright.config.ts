@@ -18,6 +18,7 @@ export default {
         use: { viewport, baseScenario: `${themeId},${clockScenario}` },
       })),
     ),
+    { name: 'animations', testMatch: 'animations.frames.ts' },
     { name: 'large-text', metadata: { textScale: 2 }, use: { baseScenario: 'sand,12-hour' } },
   ],
 };

@@ -6,7 +6,7 @@ defineScreen('sheet-delete', 'sample', /^Design review 11/, 'Delete');
 defineScreen('sheet-delete-occurrence', 'student', /^Spanish 11/, 'Delete');
 defineScreen('sheet-read-only', 'pro-lost', /^Thursday 14/, /^Commute 8/);
 defineScreen('sheet-at-limit', 'limit', 'Add task');
-defineScreen('sheet-long-title', 'full-day', /min left$/);
+defineScreen('sheet-long-title', 'full-day', / left$/);
 
 test('new task', async ({ app }) => {
   await app.openScenario('pro');

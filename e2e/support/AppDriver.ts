@@ -14,7 +14,7 @@ export class AppDriver {
   async openScenario(scenario: string, time = DEFAULT_TIME) {
     await this.page.clock.setSystemTime(time);
     await this.page.goto(`/?scenario=${this.baseScenario},${scenario}`);
-    await this.page.getByRole('button').first().waitFor();
+    await this.page.getByText(/\w/).filter({ visible: true }).first().waitFor();
   }
 
   /** The last match is on the topmost screen. */
