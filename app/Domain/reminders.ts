@@ -9,7 +9,7 @@ import { formatDuration, formatTimeRange } from '@Utils/timeFormat';
 import { listDateTasks, type Schedule } from './schedule';
 
 /** iOS keeps at most 64 pending notifications. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 const OVERFLOW_TEXT = {
   title: 'Open Dayring to keep your reminders coming',

@@ -22,13 +22,13 @@ export interface SelectionRequest<Value> extends DialogText {
   selectedValue: Value;
 }
 
-export interface DateRequest {
+interface DateRequest {
   title: string;
   date: IsoDate;
   minimumDate?: IsoDate;
 }
 
-export interface TimeRequest {
+interface TimeRequest {
   title: string;
   minuteOfDay: number;
 }

@@ -1,5 +1,4 @@
-export type NativePurchaseOutcome =
-  'purchased' | 'pending' | 'cancelled' | 'alreadyOwned' | 'failed';
+type NativePurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'alreadyOwned' | 'failed';
 
 export interface NativePurchase {
   token: string;

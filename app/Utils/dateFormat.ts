@@ -22,7 +22,7 @@ export function getWeekdayName(weekday: number, width: NameWidth = 'long'): stri
 }
 
 /** `month` 1 is January. */
-export function getMonthName(month: number, width: NameWidth = 'long'): string {
+function getMonthName(month: number, width: NameWidth = 'long'): string {
   return getName(MONTH_NAMES, month - 1, width);
 }
 

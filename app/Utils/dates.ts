@@ -22,7 +22,7 @@ interface DateParts {
 }
 
 /** A `month` or `day` outside its range carries into the next larger unit. */
-export function createDate(year: number, month: number, day: number): IsoDate {
+function createDate(year: number, month: number, day: number): IsoDate {
   return new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10);
 }
 

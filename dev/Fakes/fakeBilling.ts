@@ -1,7 +1,7 @@
 import { STORE_TIMEOUT_MS } from '@Constants/Billing';
 import type { Billing } from '@Types/Billing';
 
-export const LATE_RESPONSE_DELAY_MS = STORE_TIMEOUT_MS + 5000;
+const LATE_RESPONSE_DELAY_MS = STORE_TIMEOUT_MS + 5000;
 
 /** `timeout` never answers any call; `late` answers a purchase or restore after the timeout. */
 export const BILLING_MODES = ['succeed', 'cancel', 'pending', 'fail', 'timeout', 'late'] as const;

@@ -11,7 +11,7 @@ export const SAMPLE_CALENDARS: readonly DeviceCalendar[] = [
   { id: 'holidays', title: 'Holidays', color: TASK_COLORS.Orange, isReadOnly: true },
 ];
 
-export function createSampleEvent(
+function createSampleEvent(
   calendarId: string,
   title: string,
   date: IsoDate,
