@@ -1,4 +1,5 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -20,6 +21,8 @@ export function App({ services }: { services: Services }): ReactNode {
 
   return (
     <GestureHandlerRootView onLayout={() => hideSplashScreen()}>
+      {/* Applies to the error screens; `PaletteProvider` overrides it. */}
+      <StatusBar style="light" />
       <ErrorBoundary>
         <ServicesContext value={services}>
           <SchemaVersionGuard>

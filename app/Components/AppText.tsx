@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, TYPOGRAPHY } from '@Constants/Tokens';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, TYPOGRAPHY } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
 import type { TextTone } from '@Types/Palette';
 
@@ -27,7 +27,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'display' ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
+import { useIsShortScreen } from '@Hooks/useIsShortScreen';
 import type { IconName } from '@Types/Icons';
 import { applyOpacity } from '@Utils/colors';
 
@@ -19,24 +20,31 @@ interface StatusViewProps {
 /** An illustrated empty, error or success state that fills the available space. */
 export function StatusView({ icon, badgeIcon, title, message }: StatusViewProps): ReactNode {
   const palette = usePalette();
+  const size = useIsShortScreen() ? 88 : 148;
+  const badgeSize = 16 + size / 4;
   return (
     <View style={styles.container}>
       <View
         style={[
           styles.circle,
           styles.illustration,
-          { backgroundColor: applyOpacity(palette.accent, 0.12) },
+          { width: size, height: size, backgroundColor: applyOpacity(palette.accent, 0.12) },
         ]}
       >
-        <Icon name={icon} size={72} tone="mutedText" />
+        <Icon name={icon} size={size / 2} tone="mutedText" />
         <View
           style={[
             styles.circle,
             styles.badge,
-            { backgroundColor: palette.accent, borderColor: palette.background },
+            {
+              width: badgeSize,
+              height: badgeSize,
+              backgroundColor: palette.accent,
+              borderColor: palette.background,
+            },
           ]}
         >
-          <Icon name={badgeIcon} size={22} color={palette.onAccent} />
+          <Icon name={badgeIcon} size={badgeSize * 0.42} color={palette.onAccent} />
         </View>
       </View>
       <AppText role="heading" variant="title" isCentered>
@@ -56,9 +64,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xl,
+    paddingVertical: SPACING.sm,
   },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
-  illustration: { width: 148, height: 148, marginBottom: SPACING.md },
-  badge: { position: 'absolute', right: 12, bottom: 12, width: 52, height: 52, borderWidth: 4 },
+  illustration: { marginBottom: SPACING.xs },
+  badge: { position: 'absolute', right: '4%', bottom: '4%', borderWidth: 4 },
 });

@@ -26,7 +26,7 @@ export const TASK_SWATCHES: readonly Swatch[] = createSwatches(TASK_COLORS);
 
 export const LIGHT_CONTENT_COLOR = '#FFFFFF';
 export const DARK_CONTENT_COLOR = '#17191C';
-export const DANGER_COLOR = '#FF6F61';
+export const DANGER_COLOR = '#FF5449';
 export const PRO_GRADIENT = ['#405DF0', '#7745E0'] as const;
 export const SHADOW_COLOR = '#000000';
 

@@ -3,6 +3,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { tile: 12, card: 15, sheet: 24, pill: 999 } as const;
 
 export const SCREEN_MARGIN = 16;
+/** A narrower screen fits neither the longest month name nor seven weekday chips in a row. */
+export const MIN_REGULAR_WIDTH = 360;
 export const MIN_TOUCH_TARGET = 44;
 export const CARD_TINT_OPACITY = 0.15;
 
@@ -25,7 +27,7 @@ export const TYPOGRAPHY = {
 
 export const MAX_FONT_SCALE = 2;
 
-/** `maxFontSizeMultiplier` for text in a fixed grid or bar, which cannot wrap or scroll. */
+/** `maxFontSizeMultiplier` for display text, and for a grid or bar that cannot wrap or scroll. */
 export const COMPACT_FONT_SCALE = 1.3;
 
 export const TRANSITION_DURATION_MS = 200;

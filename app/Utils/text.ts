@@ -1,5 +1,8 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
+/** Matches "3 tasks", "1 h 30 min" and the end of "9:00 a.m.". */
+const QUANTITY_PATTERN = /\d [a-z]+(?: \d+ min)?/g;
+
 /** Lengths count grapheme clusters, so an emoji is one character. */
 export function isWithinLength(text: string, maxLength: number): boolean {
   return text.length <= maxLength || countGraphemes(text) <= maxLength;
@@ -16,9 +19,12 @@ export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
-/** "9 tasks · 2 h". Omits `undefined` elements. */
+/** "9 tasks · 2 h". Omits `undefined` elements, and no line breaks inside a quantity. */
 export function joinDetails(details: readonly (string | undefined)[]): string {
-  return details.filter((detail) => detail !== undefined).join(' · ');
+  return details
+    .filter((detail) => detail !== undefined)
+    .join(' · ')
+    .replace(QUANTITY_PATTERN, (quantity) => quantity.replaceAll(' ', '\u00A0'));
 }
 
 /** Trims `text` and replaces each line break or tab in it with a space. */

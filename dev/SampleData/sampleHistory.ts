@@ -24,7 +24,7 @@ const ROUTINE_TEMPLATES = [
   createTemplate('Reading', 21, 45, 'Purple', 'reading'),
 ];
 
-/** Returns `taskCount` tasks, ten a day, on the dates up to `lastDate`, oldest first. */
+/** Returns `taskCount` tasks, ten a day, on the dates up to `lastDate`, whose tasks are open. */
 export function createHistory(lastDate: IsoDate, taskCount: number, seed = 1): Task[] {
   const random = createRandom(seed);
   const dayCount = taskCount / ROUTINE_TEMPLATES.length;
@@ -33,7 +33,7 @@ export function createHistory(lastDate: IsoDate, taskCount: number, seed = 1): T
       createSampleTask(template, addDays(lastDate, dayIndex + 1 - dayCount), {
         startMin: template.startMin + 15 * random.pickInteger(4),
         durationMin: template.durationMin + 15 * (random.pickInteger(4) - 1),
-        done: random.pickInteger(4) > 0,
+        done: random.pickInteger(4) > 0 && dayIndex < dayCount - 1,
       }),
     ),
   );
@@ -42,7 +42,9 @@ export function createHistory(lastDate: IsoDate, taskCount: number, seed = 1): T
 /** Four months of history, two series and a custom theme. */
 export function createLongTermData(today: IsoDate): SampleData {
   const random = createRandom(3);
-  const history = createHistory(addDays(today, -1), 1200).filter(() => random.pickInteger(5) > 0);
+  const history = createHistory(today, 1200).filter(
+    ({ date }) => date < today && random.pickInteger(5) > 0,
+  );
   return {
     tasks: [...history, ...createSampleDay(today)],
     series: [

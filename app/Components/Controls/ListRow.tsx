@@ -34,9 +34,11 @@ export function ListRow({
       style={[styles.row, style]}
     >
       {leading}
-      <View style={styles.text}>
-        <AppText style={styles.label}>{label}</AppText>
-        <View style={styles.badge}>{badge}</View>
+      <View style={[styles.line, styles.text]}>
+        <View style={[styles.line, styles.label]}>
+          <AppText style={styles.label}>{label}</AppText>
+          {badge}
+        </View>
         {hasValue && (
           <AppText variant="label" tone="mutedText" style={styles.label}>
             {value}
@@ -58,7 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
   },
-  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  text: { flex: 1, justifyContent: 'space-between' },
   label: { flexShrink: 1 },
-  badge: { flexGrow: 1, alignItems: 'flex-start', paddingLeft: SPACING.sm },
 });

@@ -4,10 +4,14 @@ import Svg, { Path } from 'react-native-svg';
 
 import { SPACING } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
+import { useIsShortScreen } from '@Hooks/useIsShortScreen';
 import { useRootNavigation } from '@Hooks/useRootNavigation';
 
 import { AppText } from '../AppText';
 import { TextButton } from '../Controls/TextButton';
+
+/** At the default text size. */
+export const EMPTY_DAY_HEIGHT = { short: 80, regular: 158 } as const;
 
 const ARROW_CURVE = 'M92 3C122 10 124 40 103 39C88 38 88 22 102 23C126 26 112 58 68 70';
 const ARROW_HEAD = 'M74 61L66 70.5L78 74';
@@ -15,6 +19,7 @@ const ARROW_HEAD = 'M74 61L66 70.5L78 74';
 /** The prompt for a date without tasks. Its arrow points at the "+" button below it. */
 export function EmptyDay(): ReactNode {
   const palette = usePalette();
+  const isShortScreen = useIsShortScreen();
   const navigation = useRootNavigation();
 
   return (
@@ -30,19 +35,21 @@ export function EmptyDay(): ReactNode {
           onPress={() => navigation.navigate('Import')}
         />
       </View>
-      <Svg
-        aria-hidden
-        width={128}
-        height={78}
-        fill="none"
-        stroke={palette.accentText}
-        strokeWidth={2}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
-        <Path d={ARROW_CURVE} strokeDasharray="4 6" />
-        <Path d={ARROW_HEAD} />
-      </Svg>
+      {!isShortScreen && (
+        <Svg
+          aria-hidden
+          width={128}
+          height={78}
+          fill="none"
+          stroke={palette.accentText}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          <Path d={ARROW_CURVE} strokeDasharray="4 6" />
+          <Path d={ARROW_HEAD} />
+        </Svg>
+      )}
     </View>
   );
 }
@@ -52,7 +59,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.xs,
   },
   hint: {
     flexDirection: 'row',

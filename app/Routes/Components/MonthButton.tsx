@@ -6,15 +6,12 @@ import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Controls/Touchable';
 import { MonthWheelDialog } from '@Components/DateStrip/MonthWheelDialog';
 import { Icon } from '@Components/Icon';
-import { MIN_TOUCH_TARGET, SPACING } from '@Constants/Tokens';
+import { MIN_REGULAR_WIDTH, MIN_TOUCH_TARGET, SPACING } from '@Constants/Tokens';
 import { useDialogs } from '@Contexts/DialogContext';
 import { useViewState, useViewStore } from '@Contexts/StoreProvider';
 import { selectDate } from '@Store/Actions/viewActions';
 import type { IsoDate } from '@Types/Records';
 import { formatMonthAndYear } from '@Utils/dateFormat';
-
-/** Below this screen width, the longest month name does not fit beside the header buttons. */
-const MIN_REGULAR_WIDTH = 360;
 
 /** `isCompact` makes room for the "Today" button. */
 export function MonthButton({ isCompact }: { isCompact: boolean }): ReactNode {

@@ -32,6 +32,7 @@ const HAND_POINT = getDialPoint(930, OUTER_RING.innerRadius - 14);
 /** A working dial with a hint that shows where to drag one of its tasks. */
 export function DragTutorial({ size }: { size: number }): ReactNode {
   const palette = usePalette();
+  const scale = size / DIAL_SIZE;
   return (
     <PreviewDial size={size} initialTasks={TUTORIAL_TASKS}>
       <DialCanvas>
@@ -54,12 +55,12 @@ export function DragTutorial({ size }: { size: number }): ReactNode {
       </DialCanvas>
       <View
         style={[
-          getPositionStyle(HAND_POINT, size / DIAL_SIZE, 36),
+          getPositionStyle(HAND_POINT, scale, 40 * scale),
           styles.hand,
           { backgroundColor: palette.text },
         ]}
       >
-        <Icon name="hand-left" color={palette.background} />
+        <Icon name="hand-left" size={22 * scale} color={palette.background} />
       </View>
     </PreviewDial>
   );

@@ -27,7 +27,7 @@ export function OnboardingPage({
         <View aria-hidden style={styles.illustration}>
           <Illustration size={Math.min(width - 2 * SPACING.xxl, height - CONTENT_HEIGHT)} />
         </View>
-        <AppText role="heading" variant="display" isCentered maxFontSizeMultiplier={1.5}>
+        <AppText role="heading" variant="display" isCentered>
           {title}
         </AppText>
         <AppText variant="paragraph" tone="mutedText" isCentered style={styles.message}>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Chip } from '@Components/Controls/Chip';
 import { ChipGroup } from '@Components/Controls/ChipGroup';
 import { FieldLabel } from '@Components/Layout/FieldLabel';
-import { SPACING } from '@Constants/Tokens';
+import { MIN_REGULAR_WIDTH, SPACING } from '@Constants/Tokens';
 import { useDialogs } from '@Contexts/DialogContext';
 import { useViewState } from '@Contexts/StoreProvider';
 import { RULE_LABELS } from '@Domain/Recurrence/formatRecurrence';
@@ -20,6 +21,7 @@ export function RecurrenceOptions({ draft, color, onChange }: FieldProps): React
   const firstWeekday = useViewState((state) => state.firstWeekday);
   const today = useViewState((state) => state.today);
   const { pickDate } = useDialogs();
+  const fitsWeekInRow = useSafeAreaFrame().width >= MIN_REGULAR_WIDTH;
   const { recurrence } = draft;
   const endDate = recurrence?.endDate;
 
@@ -59,7 +61,7 @@ export function RecurrenceOptions({ draft, color, onChange }: FieldProps): React
                 color={color}
                 isSelected={recurrence.weekdays.includes(weekday)}
                 onPress={() => onChange(toggleDraftWeekday(draft, weekday))}
-                style={styles.weekday}
+                style={[styles.weekday, { flexBasis: fitsWeekInRow ? '14.28%' : '25%' }]}
               />
             ))}
           </View>
@@ -92,5 +94,5 @@ const styles = StyleSheet.create({
   container: { gap: 2, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   rule: { minWidth: '30%' },
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
-  weekday: { flexGrow: 0, flexBasis: '14.28%', paddingHorizontal: 3 },
+  weekday: { flexGrow: 0, paddingHorizontal: 3 },
 });

@@ -1,13 +1,14 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
 
 const SNAP_POINTS = ['100%'];
+const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 
 interface SheetFrameProps extends PropsWithChildren {
   ref: Ref<BottomSheet>;
@@ -52,6 +53,9 @@ export function SheetFrame({
         topInset={insets.top + SPACING.md}
         enableDynamicSizing={false}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        animationConfigs={SLIDE_TIMING}
         keyboardBehavior="extend"
         animatedIndex={sheetIndex}
         backgroundComponent={null}
