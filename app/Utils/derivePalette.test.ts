@@ -2,7 +2,8 @@ import { DANGER_COLOR, LIGHT_CONTENT_COLOR, PRO_GRADIENT, TASK_SWATCHES } from '
 import { BUILT_IN_THEMES } from '@Constants/Themes';
 
 import { getContentColor, getContrastRatio } from './colors';
-import { derivePalette, deriveTintColors } from './derivePalette';
+import { derivePalette } from './derivePalette';
+import { getTintColors } from './tintColors';
 
 function getLowestContrast(textColors: readonly string[], fills: readonly string[]) {
   return Math.min(
@@ -31,7 +32,7 @@ describe.each(BUILT_IN_THEMES)('text contrast in $name', (theme) => {
 
   it('is at least 4.5 on every tinted card and button', () => {
     const ratios = tintColors
-      .map((color) => deriveTintColors(palette, color))
+      .map((color) => getTintColors(palette, color))
       .map((tint) => getLowestContrast([palette.text, tint.mutedText, tint.text], [tint.fill]));
 
     expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);

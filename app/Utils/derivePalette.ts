@@ -1,21 +1,8 @@
 import { DANGER_COLOR, LIGHT_CONTENT_COLOR, SHADOW_COLOR } from '@Constants/Colors';
-import { CARD_TINT_OPACITY } from '@Constants/Tokens';
 import type { Palette } from '@Types/Palette';
 import type { ThemeColors } from '@Types/Records';
 
 import { applyOpacity, ensureContrast, getContentColor, mixColors } from './colors';
-
-/** The WCAG AA ratio for icons and control outlines. */
-const MIN_GRAPHIC_CONTRAST = 3;
-
-interface TintColors {
-  fill: string;
-  mutedText: string;
-  /** The tint colour, adjusted to be readable as text on `fill`. */
-  text: string;
-  /** The tint colour, adjusted to be visible as an icon or outline on `fill`. */
-  graphic: string;
-}
 
 export function derivePalette({ bg, face, text, accent }: ThemeColors): Palette {
   const isDark = getContentColor(bg) === LIGHT_CONTENT_COLOR;
@@ -42,16 +29,5 @@ export function derivePalette({ bg, face, text, accent }: ThemeColors): Palette 
     onAccent: getContentColor(accent),
     danger: DANGER_COLOR,
     dangerText: ensureContrast(DANGER_COLOR, text, textBackgrounds),
-  };
-}
-
-/** Returns the colours of a card that is tinted with `tintColor`. */
-export function deriveTintColors(palette: Palette, tintColor: string): TintColors {
-  const fill = mixColors(palette.background, tintColor, CARD_TINT_OPACITY);
-  return {
-    fill,
-    mutedText: ensureContrast(palette.mutedText, palette.text, [fill]),
-    text: ensureContrast(tintColor, palette.text, [fill]),
-    graphic: ensureContrast(tintColor, palette.text, [fill], MIN_GRAPHIC_CONTRAST),
   };
 }

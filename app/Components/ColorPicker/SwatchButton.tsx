@@ -5,7 +5,7 @@ import type { Swatch } from '@Constants/Colors';
 import { MIN_TOUCH_TARGET, RADIUS } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
 import { applyOpacity, getContentColor } from '@Utils/colors';
-import { deriveTintColors } from '@Utils/derivePalette';
+import { getTintColors } from '@Utils/tintColors';
 
 import { Touchable } from '../Controls/Touchable';
 import { Icon } from '../Icon';
@@ -18,7 +18,7 @@ interface SwatchButtonProps {
 
 export function SwatchButton({ swatch, isSelected, onPress }: SwatchButtonProps): ReactNode {
   const palette = usePalette();
-  const ringColor = isSelected ? deriveTintColors(palette, swatch.hex).graphic : 'transparent';
+  const ringColor = isSelected ? getTintColors(palette, swatch.hex).graphic : 'transparent';
   return (
     <Touchable
       role="radio"

@@ -5,7 +5,7 @@ import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
 import type { IconName } from '@Types/Icons';
 import { getContentColor } from '@Utils/colors';
-import { deriveTintColors } from '@Utils/derivePalette';
+import { getTintColors } from '@Utils/tintColors';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -35,7 +35,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const palette = usePalette();
   const primaryFill = color ?? palette.accent;
-  const tint = deriveTintColors(palette, primaryFill);
+  const tint = getTintColors(palette, primaryFill);
   const { fill, content } = {
     primary: { fill: primaryFill, content: getContentColor(primaryFill) },
     tinted: { fill: tint.fill, content: tint.text },

@@ -6,10 +6,10 @@ import { usePalette } from '@Contexts/PaletteContext';
 import { usePlannerState } from '@Contexts/StoreProvider';
 import { selectUse24h } from '@Store/selectors';
 import type { PlannedTask } from '@Types/Schedule';
-import { deriveTintColors } from '@Utils/derivePalette';
 import { getTaskIcon } from '@Utils/taskDisplay';
 import { joinDetails } from '@Utils/text';
 import { formatTimeRange } from '@Utils/timeFormat';
+import { getTintColors } from '@Utils/tintColors';
 
 import { AppText } from '../AppText';
 import { Touchable } from '../Controls/Touchable';
@@ -36,7 +36,7 @@ export function TaskCard({
 }: TaskCardProps): ReactNode {
   const palette = usePalette();
   const use24h = usePlannerState(selectUse24h);
-  const tint = deriveTintColors(palette, task.colorHex);
+  const tint = getTintColors(palette, task.colorHex);
 
   return (
     <View testID="task-card" style={[styles.card, { backgroundColor: tint.fill }]}>

@@ -9,13 +9,13 @@ import { usePalette } from '@Contexts/PaletteContext';
 import { useViewState, useViewStore } from '@Contexts/StoreProvider';
 import { useRootNavigation } from '@Hooks/useRootNavigation';
 import { selectDate } from '@Store/Actions/viewActions';
-import { deriveTintColors } from '@Utils/derivePalette';
+import { getTintColors } from '@Utils/tintColors';
 
 import { MonthButton } from './MonthButton';
 
 export function HomeHeader(): ReactNode {
   const palette = usePalette();
-  const tint = deriveTintColors(palette, palette.accent);
+  const tint = getTintColors(palette, palette.accent);
   const navigation = useRootNavigation();
   const viewStore = useViewStore();
   const today = useViewState((state) => state.today);

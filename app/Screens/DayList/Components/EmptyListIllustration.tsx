@@ -5,7 +5,7 @@ import { IconTile } from '@Components/IconTile';
 import { TASK_COLORS } from '@Constants/Colors';
 import { RADIUS, SPACING } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
-import { deriveTintColors } from '@Utils/derivePalette';
+import { getTintColors } from '@Utils/tintColors';
 
 const CARDS = [
   { icon: 'cafe', color: TASK_COLORS.Yellow, rotate: '-4deg', lineWidth: 84 },
@@ -22,7 +22,7 @@ export function EmptyListIllustration(): ReactNode {
           key={icon}
           style={[
             styles.card,
-            { backgroundColor: deriveTintColors(palette, color).fill, transform: [{ rotate }] },
+            { backgroundColor: getTintColors(palette, color).fill, transform: [{ rotate }] },
           ]}
         >
           <IconTile name={icon} color={color} />

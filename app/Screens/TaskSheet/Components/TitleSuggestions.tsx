@@ -7,9 +7,9 @@ import { usePalette } from '@Contexts/PaletteContext';
 import { usePlannerStore } from '@Contexts/StoreProvider';
 import { applySuggestion } from '@Domain/taskDraft';
 import { createSuggestionIndex, findSuggestions } from '@Domain/titleSuggestions';
-import { deriveTintColors } from '@Utils/derivePalette';
 import { getTaskIcon } from '@Utils/taskDisplay';
 import { formatDuration } from '@Utils/timeFormat';
+import { getTintColors } from '@Utils/tintColors';
 
 import type { FieldProps } from '../Hooks/useTaskForm';
 
@@ -32,7 +32,7 @@ export function TitleSuggestions({ draft, onChange }: FieldProps): ReactNode {
           leading={
             <Icon
               name={getTaskIcon(suggestion.iconKey).name}
-              color={deriveTintColors(palette, suggestion.colorHex).graphic}
+              color={getTintColors(palette, suggestion.colorHex).graphic}
             />
           }
           onPress={() => {
