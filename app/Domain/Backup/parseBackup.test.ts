@@ -30,6 +30,7 @@ describe('parseBackup', () => {
     ['JSON from another app', '{"tasks":[]}', 'not a Dayring backup'],
     ['JSON null', 'null', 'not a Dayring backup'],
     ['a truncated file', text.slice(0, 400), 'incomplete'],
+    ['a comment line', `// My plans\n${text}`, 'not valid JSON'],
     ['UTF-16', Buffer.from(text, 'utf16le').toString(), 'UTF-16'],
     ['a newer version', replaceFields({ schemaVersion: 2, tasks: {} }), 'newer version'],
     ['a missing list', replaceFields({ series: undefined }), '“series” is missing'],

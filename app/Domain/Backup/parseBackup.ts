@@ -28,7 +28,10 @@ function describeSyntaxError(text: string): string {
     return 'This backup was saved as UTF-16. Save it as UTF-8 and try again.';
   }
   if (!text.includes(BACKUP_FORMAT)) return NOT_A_BACKUP_ERROR;
-  return 'This backup is incomplete or damaged. It may have been cut off while copying.';
+  const hasUnclosedObject = text.split('{').length > text.split('}').length;
+  return hasUnclosedObject
+    ? 'This backup is incomplete. It may have been cut off while copying.'
+    : 'This backup is not valid JSON. It may have been changed since it was exported.';
 }
 
 function describeIssue(issue: v.BaseIssue<unknown>): string {
