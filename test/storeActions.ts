@@ -30,7 +30,7 @@ import {
   TOMORROW,
 } from './factories';
 import backupFixture from './fixtures/backup-v1.json';
-import { getTaskOn, previewEvents } from './testStore';
+import { getFirstTask, previewEvents } from './testStore';
 
 type ActionTable = Record<string, (store: PlannerStore) => ActionResult>;
 
@@ -47,12 +47,12 @@ export const UNDOABLE_ACTIONS: ActionTable = {
   'resize a task': (store) =>
     setTaskSlot(store, TARGET_TASK, { startMin: 540, durationMin: 5 }, 'single').result,
   'move one occurrence': (store) =>
-    setTaskSlot(store, getTaskOn(store, TODAY), LATER_SLOT, 'single').result,
+    setTaskSlot(store, getFirstTask(store, TODAY), LATER_SLOT, 'single').result,
   'move future occurrences': (store) =>
-    setTaskSlot(store, getTaskOn(store, TODAY), LATER_SLOT, 'future').result,
+    setTaskSlot(store, getFirstTask(store, TODAY), LATER_SLOT, 'future').result,
   'delete a task': (store) => deleteTask(store, TARGET_TASK, 'single'),
-  'delete one occurrence': (store) => deleteTask(store, getTaskOn(store, TODAY), 'single'),
-  'delete future occurrences': (store) => deleteTask(store, getTaskOn(store, TODAY), 'future'),
+  'delete one occurrence': (store) => deleteTask(store, getFirstTask(store, TODAY), 'single'),
+  'delete future occurrences': (store) => deleteTask(store, getFirstTask(store, TODAY), 'future'),
   'import events': (store) =>
     importEvents(store, previewEvents(store, [createEvent('2027-01-13T10:00', '2027-01-13T11:00')]))
       .result,
@@ -68,7 +68,7 @@ export const ALL_ACTIONS: ActionTable = {
   'add a series': (store) => addTask(store, DAILY_INPUT).result,
   'convert a task to a series': (store) =>
     updateTask(store, { task: TARGET_TASK, input: DAILY_INPUT, scope: 'single' }).result,
-  'complete an occurrence': (store) => setTaskDone(store, getTaskOn(store, TODAY), true),
+  'complete an occurrence': (store) => setTaskDone(store, getFirstTask(store, TODAY), true),
   'duplicate a task': (store) => duplicateTask(store, TARGET_TASK, TOMORROW),
   'undo a change': undoPlanChange,
   'update the settings': (store) => updateSettings(store, { haptics: false }),

@@ -29,12 +29,12 @@ export function restartStore(store: TestStore) {
   return openStore(store.storage.getSnapshot());
 }
 
-export function getData(store: PlannerStore) {
+export function getPlannerData(store: PlannerStore) {
   const { tasks, series, themes, settings } = store.getState();
   return { tasks, series, themes, settings };
 }
 
-export function getTaskOn(store: PlannerStore, date: string) {
+export function getFirstTask(store: PlannerStore, date: string) {
   return listDateTasks(store.getState().schedule, date)[0];
 }
 

@@ -41,7 +41,7 @@ export function commitData(
   return 'saved';
 }
 
-/** Commits a plan if the user's tier allows it. Every action that creates a task calls this. */
+/** Commits a plan if the user's tier allows it. Only undo and restore add tasks without it. */
 export function commitPlan(
   store: PlannerStore,
   { tasks, series }: Plan,

@@ -1,6 +1,6 @@
 import { createFakeNotifications } from '@Dev/Fakes/fakeNotifications';
 import { createSeries, createTask, createTaskInput, TOMORROW } from '@Test/factories';
-import { createProStore, getTaskOn, type TestStore } from '@Test/testStore';
+import { createProStore, getFirstTask, type TestStore } from '@Test/testStore';
 import { convertToWallClock } from '@Utils/dates';
 import { formatTime } from '@Utils/timeFormat';
 
@@ -50,7 +50,7 @@ describe('the reminder scheduler', () => {
     ['a deletion', (store) => deleteTask(store, task, 'single'), ['Stand-up 8:55']],
     [
       'a series change',
-      (store) => setTaskSlot(store, getTaskOn(store, TOMORROW), LATER_SLOT, 'future'),
+      (store) => setTaskSlot(store, getFirstTask(store, TOMORROW), LATER_SLOT, 'future'),
       ['Deep work 8:55', 'Stand-up 10:55'],
     ],
     [
@@ -60,7 +60,7 @@ describe('the reminder scheduler', () => {
     ],
     ['reminders are disabled', (store) => updateSettings(store, { reminderLeadMin: null }), []],
     ['all data is erased', eraseAllData, []],
-  ])('has the right reminders after %s', async (_change, runAction, expectedReminders) => {
+  ])('has the expected reminders after %s', async (_change, runAction, expectedReminders) => {
     const { store, notifications } = await startScheduler();
 
     runAction(store);
@@ -95,17 +95,28 @@ describe('the reminder scheduler', () => {
 
     expect(scheduleReminder).not.toHaveBeenCalled();
   });
+});
 
-  it('reports a failure and recovers on the next sync', async () => {
-    const { store, notifications, scheduler, onError } = await startScheduler();
+describe('a failure to schedule', () => {
+  async function failOneSync() {
+    const setup = await startScheduler();
     jest
-      .spyOn(notifications, 'scheduleReminder')
+      .spyOn(setup.notifications, 'scheduleReminder')
       .mockRejectedValueOnce(new Error('Injected fault'));
-    setTaskSlot(store, task, LATER_SLOT, 'single');
+    setTaskSlot(setup.store, task, LATER_SLOT, 'single');
+    await jest.runAllTimersAsync();
+    return setup;
+  }
+
+  it('is reported', async () => {
+    expect((await failOneSync()).onError).toHaveBeenCalledTimes(1);
+  });
+
+  it('is retried by the next sync', async () => {
+    const { notifications, scheduler } = await failOneSync();
 
     await scheduler.requestSync();
 
-    expect(onError).toHaveBeenCalledTimes(1);
     expect(notifications.listScheduledReminders()).toHaveLength(2);
   });
 });

@@ -12,7 +12,7 @@ export interface OccurrenceEdit {
   input: TaskInput;
 }
 
-/** Applies only the differences between `before` and `after`, so one-off edits do not spread. */
+/** Applies only the differences between `before` and `after`, so overrides do not propagate. */
 function mergeTemplate(
   base: TaskTemplate,
   before: TaskTemplate,
@@ -38,25 +38,18 @@ function moveWeekday({ series, occurrence, input }: OccurrenceEdit, weekdays: nu
   if (isPatternEdited || input.date === occurrence.date || weekdays.includes(newWeekday)) {
     return weekdays;
   }
-  const originalWeekday = getWeekday(getOccurrenceDate(occurrence));
+  const originalWeekday = [getOccurrenceDate(occurrence), occurrence.date]
+    .map(getWeekday)
+    .find((weekday) => weekdays.includes(weekday));
   return weekdays.map((weekday) => (weekday === originalWeekday ? newWeekday : weekday)).sort();
 }
 
-function getStartDate(
-  { occurrence, input }: OccurrenceEdit,
-  weekdays: number[],
-  hasEarlierPart: boolean,
-): IsoDate {
+/** Moving the first occurrence, or postponing one by a week or more, moves the start. */
+function getStartDate({ occurrence, input }: OccurrenceEdit, hasEarlierPart: boolean): IsoDate {
   const splitDate = getOccurrenceDate(occurrence);
   if (input.date === occurrence.date) return splitDate;
-  // A start before `splitDate` would duplicate the occurrences of the earlier part.
-  if (input.date < splitDate) return hasEarlierPart ? splitDate : input.date;
-  // Moving one weekday of a timetable keeps the other weekdays that lie in between.
-  const isWeekdayMove =
-    weekdays.length > 1 &&
-    countDaysBetween(splitDate, input.date) < DAYS_PER_WEEK &&
-    !weekdays.includes(getWeekday(splitDate));
-  return isWeekdayMove ? splitDate : input.date;
+  const isPostponed = countDaysBetween(splitDate, input.date) >= DAYS_PER_WEEK;
+  return isPostponed || !hasEarlierPart ? input.date : splitDate;
 }
 
 /** Returns the series that continues `edit.series` from the edited occurrence onward. */
@@ -76,7 +69,7 @@ export function createNextPart(
     rootSeriesId: getRootSeriesId(series),
     weekdays,
     dayOfMonth: keepsDayOfMonth ? getDayOfMonth(series) : part.dayOfMonth,
-    startDate: getStartDate(edit, weekdays, hasEarlierPart),
+    startDate: getStartDate(edit, hasEarlierPart),
     template: mergeTemplate(series.template, occurrence, input),
   };
 }

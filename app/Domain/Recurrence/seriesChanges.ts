@@ -65,7 +65,16 @@ export function addSeriesWithTask(
   };
 }
 
-/** Applies `edit.input` to its occurrence and to every later one that was not edited singly. */
+/** Returns the occurrence of `part` on `date`, unless `part` also has one on its start date. */
+function findMovedOccurrence(part: RecurrenceSeries, date: IsoDate): PlannedTask | undefined {
+  const indexedSeries = [indexSeries(part)];
+  const [occurrence] = [part.startDate, date].flatMap((candidateDate) =>
+    listOccurrences(indexedSeries, candidateDate),
+  );
+  return occurrence?.date === date ? occurrence : undefined;
+}
+
+/** Applies `edit.input` to its occurrence and to every later one that has no override. */
 export function updateFutureOccurrences(
   plan: Plan,
   edit: OccurrenceEdit,
@@ -94,7 +103,7 @@ export function updateFutureOccurrences(
     ...modifiedTasks.map((task) => ({ ...task, seriesId: nextPart.id })),
   ];
 
-  const [virtualTask] = listOccurrences([indexSeries(nextPart)], input.date);
+  const virtualTask = findMovedOccurrence(nextPart, input.date);
   if (!storedTask && !input.done && virtualTask) {
     return {
       plan: { tasks, series: [...earlierPlan.series, nextPart] },
@@ -102,8 +111,7 @@ export function updateFutureOccurrences(
     };
   }
   const savedTask = applyTaskInput(storedTask, input, context);
-  const isMovedIntoPart = input.date !== occurrence.date && input.date > nextPart.startDate;
-  const occurrenceDate = isMovedIntoPart ? input.date : nextPart.startDate;
+  const occurrenceDate = virtualTask?.date ?? nextPart.startDate;
   return addSeriesWithTask(
     { tasks, series: earlierPlan.series },
     nextPart,

@@ -8,7 +8,7 @@ import fixture from '@Test/fixtures/backup-v1.json';
 import {
   createFreeStore,
   createProStore,
-  getData,
+  getPlannerData,
   restartStore,
   type TestStore,
 } from '@Test/testStore';
@@ -21,7 +21,7 @@ function exportStore(store: TestStore) {
 
 function restoreText(store: TestStore, text: string) {
   restoreBackup(store, parseBackup(text).backup!);
-  return getData(restartStore(store));
+  return getPlannerData(restartStore(store));
 }
 
 describe('restoreBackup', () => {
@@ -31,7 +31,7 @@ describe('restoreBackup', () => {
         const sourceStore = createFreeStore(exportedData);
 
         expect(restoreText(createFreeStore(replacedData), exportStore(sourceStore))).toEqual(
-          getData(sourceStore),
+          getPlannerData(sourceStore),
         );
       }),
       PROPERTY_OPTIONS,

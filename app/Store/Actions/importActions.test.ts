@@ -12,13 +12,13 @@ const DAILY_EVENTS = [11, 12, 13, 14, 15].map((day) =>
 );
 const MOVED_EVENT = createEvent('2027-01-11T14:00', '2027-01-11T14:30', { id: 'daily' });
 
-function importAll(store: TestStore, events: CalendarEvent[]) {
+function importAllEvents(store: TestStore, events: CalendarEvent[]) {
   return importEvents(store, previewEvents(store, events));
 }
 
 function createStoreWithEditedImport(changes: Partial<TaskInput>) {
   const store = createFreeStore();
-  importAll(store, DAILY_EVENTS.slice(0, 1));
+  importAllEvents(store, DAILY_EVENTS.slice(0, 1));
   const [task] = store.getState().tasks;
   updateTask(store, { task, input: { ...getTaskInput([], task), ...changes }, scope: 'single' });
   return store;
@@ -28,8 +28,8 @@ describe('importEvents', () => {
   it('creates five tasks for one event id on five dates, imported twice', () => {
     const store = createFreeStore();
 
-    importAll(store, DAILY_EVENTS);
-    importAll(store, DAILY_EVENTS);
+    importAllEvents(store, DAILY_EVENTS);
+    importAllEvents(store, DAILY_EVENTS);
 
     expect(store.getState().tasks).toHaveLength(5);
   });
@@ -52,7 +52,7 @@ describe('importEvents', () => {
     };
     const store = createStoreWithEditedImport(userEdits);
 
-    importAll(store, [MOVED_EVENT]);
+    importAllEvents(store, [MOVED_EVENT]);
 
     expect(store.getState().tasks).toMatchObject([
       { ...userEdits, startMin: 840, durationMin: 30 },
@@ -62,7 +62,7 @@ describe('importEvents', () => {
   it('marks a changed event as imported after its update', () => {
     const store = createStoreWithEditedImport({});
 
-    importAll(store, [MOVED_EVENT]);
+    importAllEvents(store, [MOVED_EVENT]);
 
     expect(previewEvents(store, [MOVED_EVENT])).toMatchObject([{ status: 'imported' }]);
   });
@@ -71,7 +71,9 @@ describe('importEvents', () => {
     [12, 'saved', 3],
     [15, 'limitReached', 0],
   ])('with %i stored tasks returns %s and imports %i', (taskCount, result, importedCount) => {
-    expect(importAll(createFreeStore({ tasks: createTasks(taskCount) }), DAILY_EVENTS)).toEqual({
+    expect(
+      importAllEvents(createFreeStore({ tasks: createTasks(taskCount) }), DAILY_EVENTS),
+    ).toEqual({
       result,
       importedCount,
     });

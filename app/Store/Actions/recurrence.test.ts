@@ -1,6 +1,6 @@
 import { getTaskInput } from '@Domain/planChanges';
 import { createSeries, createTask, createTaskInput } from '@Test/factories';
-import { createProStore, getTaskOn, listStartTimes, type TestStore } from '@Test/testStore';
+import { createProStore, getFirstTask, listStartTimes, type TestStore } from '@Test/testStore';
 import type { RecurrenceSeries } from '@Types/Records';
 import type { EditScope, TaskInput } from '@Types/Schedule';
 
@@ -13,7 +13,7 @@ function storeSeries(overrides: Partial<RecurrenceSeries>) {
 }
 
 function editOccurrence(date: string, scope: EditScope, changes: Partial<TaskInput>) {
-  const task = getTaskOn(store, date);
+  const task = getFirstTask(store, date);
   updateTask(store, {
     task,
     scope,
@@ -21,7 +21,7 @@ function editOccurrence(date: string, scope: EditScope, changes: Partial<TaskInp
   });
 }
 
-function listJanuary() {
+function listJanuaryStartTimes() {
   return listStartTimes(store, '2027-01-01', '2027-01-31');
 }
 
@@ -36,13 +36,20 @@ describe('editing one occurrence', () => {
     expect(listStartTimes(store, '2027-01-11', '2027-01-17')).toEqual(['01-12 9:00']);
   });
 
-  it('counts a done occurrence once and leaves the next one open', () => {
+  it('counts a done occurrence once', () => {
     storeSeries({ rule: 'daily' });
 
-    setTaskDone(store, getTaskOn(store, '2027-01-11'), true);
+    setTaskDone(store, getFirstTask(store, '2027-01-11'), true);
 
     expect(listStartTimes(store, '2027-01-11', '2027-01-11')).toHaveLength(1);
-    expect(getTaskOn(store, '2027-01-12').done).toBe(false);
+  });
+
+  it('leaves the occurrence after a done one incomplete', () => {
+    storeSeries({ rule: 'daily' });
+
+    setTaskDone(store, getFirstTask(store, '2027-01-11'), true);
+
+    expect(getFirstTask(store, '2027-01-12').done).toBe(false);
   });
 });
 
@@ -50,7 +57,12 @@ describe('editing all future occurrences', () => {
   it('leaves earlier occurrences unchanged', () => {
     editOccurrence('2027-01-18', 'future', { startMin: 600 });
 
-    expect(listJanuary()).toEqual(['01-04 9:00', '01-11 9:00', '01-18 10:00', '01-25 10:00']);
+    expect(listJanuaryStartTimes()).toEqual([
+      '01-04 9:00',
+      '01-11 9:00',
+      '01-18 10:00',
+      '01-25 10:00',
+    ]);
   });
 
   it('replaces the later parts of an earlier split', () => {
@@ -58,34 +70,39 @@ describe('editing all future occurrences', () => {
 
     editOccurrence('2027-01-11', 'future', { startMin: 660 });
 
-    expect(listJanuary()).toEqual(['01-04 9:00', '01-11 11:00', '01-18 11:00', '01-25 11:00']);
+    expect(listJanuaryStartTimes()).toEqual([
+      '01-04 9:00',
+      '01-11 11:00',
+      '01-18 11:00',
+      '01-25 11:00',
+    ]);
   });
 
   it('preserves done, edited and deleted occurrences', () => {
-    setTaskDone(store, getTaskOn(store, '2027-01-11'), true);
+    setTaskDone(store, getFirstTask(store, '2027-01-11'), true);
     editOccurrence('2027-01-18', 'single', { startMin: 420 });
-    deleteTask(store, getTaskOn(store, '2027-01-25'), 'single');
+    deleteTask(store, getFirstTask(store, '2027-01-25'), 'single');
 
     editOccurrence('2027-01-04', 'future', { startMin: 600 });
 
-    expect(listJanuary()).toEqual(['01-04 10:00', '01-11 9:00', '01-18 7:00']);
+    expect(listJanuaryStartTimes()).toEqual(['01-04 10:00', '01-11 9:00', '01-18 7:00']);
   });
 
   it('changes an occurrence whose done state was toggled twice', () => {
-    setTaskDone(store, getTaskOn(store, '2027-01-25'), true);
-    setTaskDone(store, getTaskOn(store, '2027-01-25'), false);
+    setTaskDone(store, getFirstTask(store, '2027-01-25'), true);
+    setTaskDone(store, getFirstTask(store, '2027-01-25'), false);
 
     editOccurrence('2027-01-18', 'future', { startMin: 600 });
 
-    expect(listJanuary().slice(2)).toEqual(['01-18 10:00', '01-25 10:00']);
+    expect(listJanuaryStartTimes().slice(2)).toEqual(['01-18 10:00', '01-25 10:00']);
   });
 
   it('changes the opened occurrence even if it is stored and done', () => {
-    setTaskDone(store, getTaskOn(store, '2027-01-18'), true);
+    setTaskDone(store, getFirstTask(store, '2027-01-18'), true);
 
     editOccurrence('2027-01-18', 'future', { startMin: 600 });
 
-    expect(getTaskOn(store, '2027-01-18')).toMatchObject({ startMin: 600, done: true });
+    expect(getFirstTask(store, '2027-01-18')).toMatchObject({ startMin: 600, done: true });
   });
 
   it('keeps dayOfMonth when a monthly series splits in February', () => {
@@ -112,13 +129,13 @@ describe('editing all future occurrences', () => {
   });
 
   it.each([false, true])(
-    'moves one weekday of a timetable and keeps the others (done: %s)',
+    'moves one weekday of a weekly series and keeps the others (done: %s)',
     (done) => {
       storeSeries({ rule: 'weekly', weekdays: [1, 3] });
 
       editOccurrence('2027-01-18', 'future', { date: '2027-01-21', done });
 
-      expect(listJanuary().slice(4)).toEqual([
+      expect(listJanuaryStartTimes().slice(4)).toEqual([
         '01-20 9:00',
         '01-21 9:00',
         '01-27 9:00',
@@ -132,7 +149,37 @@ describe('editing all future occurrences', () => {
 
     editOccurrence('2027-01-19', 'future', { date: '2027-01-21' });
 
-    expect(listJanuary().slice(2)).toEqual(['01-21 9:00', '01-28 9:00']);
+    expect(listJanuaryStartTimes().slice(2)).toEqual(['01-21 9:00', '01-28 9:00']);
+  });
+
+  it('moves the weekday a second time', () => {
+    editOccurrence('2027-01-18', 'future', { date: '2027-01-17' });
+
+    editOccurrence('2027-01-17', 'future', { date: '2027-01-19' });
+
+    expect(listJanuaryStartTimes().slice(2)).toEqual(['01-19 9:00', '01-26 9:00']);
+  });
+
+  it('does not duplicate a moved occurrence when the pattern changes to its weekday', () => {
+    editOccurrence('2027-01-18', 'single', { date: '2027-01-19' });
+
+    editOccurrence('2027-01-19', 'future', { recurrence: { rule: 'weekly', weekdays: [2] } });
+
+    expect(listJanuaryStartTimes().slice(2)).toEqual(['01-19 9:00', '01-26 9:00']);
+  });
+
+  it('keeps the occurrences that a move within the week passes', () => {
+    storeSeries({ rule: 'weekdays' });
+
+    editOccurrence('2027-01-21', 'future', { date: '2027-01-23' });
+
+    expect(listStartTimes(store, '2027-01-21', '2027-01-24')).toEqual(['01-22 9:00', '01-23 9:00']);
+  });
+
+  it('resumes the series on a date that is a week or more later', () => {
+    editOccurrence('2027-01-11', 'future', { date: '2027-01-25' });
+
+    expect(listJanuaryStartTimes()).toEqual(['01-04 9:00', '01-25 9:00']);
   });
 
   it('starts the series earlier when its first occurrence moves earlier', () => {
@@ -140,7 +187,7 @@ describe('editing all future occurrences', () => {
 
     editOccurrence('2027-01-31', 'future', { date: '2027-01-29' });
 
-    expect(listJanuary()).toEqual(['01-29 9:00', '01-30 9:00', '01-31 9:00']);
+    expect(listJanuaryStartTimes()).toEqual(['01-29 9:00', '01-30 9:00', '01-31 9:00']);
   });
 
   it('does not propagate an earlier change to the opened occurrence', () => {
@@ -148,13 +195,13 @@ describe('editing all future occurrences', () => {
 
     editOccurrence('2027-01-18', 'future', { startMin: 600 });
 
-    expect(getTaskOn(store, '2027-01-25')).toMatchObject({ title: 'Stand-up', startMin: 600 });
+    expect(getFirstTask(store, '2027-01-25')).toMatchObject({ title: 'Stand-up', startMin: 600 });
   });
 
   it('ends the series at the occurrence when the recurrence is removed', () => {
     editOccurrence('2027-01-11', 'future', { recurrence: null });
 
-    expect(listJanuary()).toEqual(['01-04 9:00', '01-11 9:00']);
+    expect(listJanuaryStartTimes()).toEqual(['01-04 9:00', '01-11 9:00']);
   });
 });
 
@@ -162,18 +209,18 @@ describe('deleting all future occurrences', () => {
   it('removes the later parts of a split series', () => {
     editOccurrence('2027-01-18', 'future', { startMin: 600 });
 
-    deleteTask(store, getTaskOn(store, '2027-01-11'), 'future');
+    deleteTask(store, getFirstTask(store, '2027-01-11'), 'future');
 
-    expect(listJanuary()).toEqual(['01-04 9:00']);
+    expect(listJanuaryStartTimes()).toEqual(['01-04 9:00']);
   });
 
   it('keeps only the done ones of the later stored occurrences', () => {
     editOccurrence('2027-01-11', 'single', { startMin: 420 });
-    setTaskDone(store, getTaskOn(store, '2027-01-18'), true);
+    setTaskDone(store, getFirstTask(store, '2027-01-18'), true);
 
-    deleteTask(store, getTaskOn(store, '2027-01-04'), 'future');
+    deleteTask(store, getFirstTask(store, '2027-01-04'), 'future');
 
-    expect(listJanuary()).toEqual(['01-18 9:00']);
+    expect(listJanuaryStartTimes()).toEqual(['01-18 9:00']);
   });
 });
 
@@ -183,8 +230,8 @@ describe('creating a series', () => {
 
     editOccurrence('2027-01-30', 'single', { recurrence: { rule: 'daily', weekdays: [] } });
 
-    expect(listJanuary()).toEqual(['01-30 9:00', '01-31 9:00']);
-    expect(getTaskOn(store, '2027-01-30').id).toBe('plain');
+    expect(listJanuaryStartTimes()).toEqual(['01-30 9:00', '01-31 9:00']);
+    expect(getFirstTask(store, '2027-01-30').id).toBe('plain');
   });
 
   it('reports the first matching date when the rule skips the start date', () => {

@@ -6,7 +6,7 @@ import {
   TODAY,
   TOMORROW,
 } from '@Test/factories';
-import { createFreeStore, createProStore, getTaskOn, type TestStore } from '@Test/testStore';
+import { createFreeStore, createProStore, getFirstTask, type TestStore } from '@Test/testStore';
 
 import { copyDayTasks } from './dayActions';
 import { addTask, deleteTask, duplicateTask, setTaskDone, setTaskSlot } from './taskActions';
@@ -15,19 +15,19 @@ type ActionCase = [string, (store: TestStore) => string];
 
 const CREATE_ACTIONS: ActionCase[] = [
   ['addTask', (store) => addTask(store, createTaskInput()).result],
-  ['duplicateTask', (store) => duplicateTask(store, getTaskOn(store, TODAY), TOMORROW)],
+  ['duplicateTask', (store) => duplicateTask(store, getFirstTask(store, TODAY), TOMORROW)],
   ['copyDayTasks', (store) => copyDayTasks(store, TODAY, TOMORROW)],
 ];
 
 const EDIT_ACTIONS: ActionCase[] = [
-  ['setTaskDone', (store) => setTaskDone(store, getTaskOn(store, TODAY), true)],
+  ['setTaskDone', (store) => setTaskDone(store, getFirstTask(store, TODAY), true)],
   [
     'setTaskSlot',
     (store) =>
-      setTaskSlot(store, getTaskOn(store, TODAY), { startMin: 0, durationMin: 30 }, 'single')
+      setTaskSlot(store, getFirstTask(store, TODAY), { startMin: 0, durationMin: 30 }, 'single')
         .result,
   ],
-  ['deleteTask', (store) => deleteTask(store, getTaskOn(store, TODAY), 'single')],
+  ['deleteTask', (store) => deleteTask(store, getFirstTask(store, TODAY), 'single')],
 ];
 
 describe('the free limit', () => {
@@ -74,9 +74,9 @@ describe('a series without Pro', () => {
   it('can be stopped', () => {
     const store = createFreeStore({ series: [createSeries()] });
 
-    deleteTask(store, getTaskOn(store, TODAY), 'future');
+    deleteTask(store, getFirstTask(store, TODAY), 'future');
 
-    expect(getTaskOn(store, TOMORROW)).toBeUndefined();
+    expect(getFirstTask(store, TOMORROW)).toBeUndefined();
   });
 });
 
@@ -90,7 +90,7 @@ describe('setTaskDone', () => {
 
     setTaskDone(store, task, done);
 
-    expect(getTaskOn(store, TODAY).doneAt).toEqual(expectedDoneAt);
+    expect(getFirstTask(store, TODAY).doneAt).toEqual(expectedDoneAt);
   });
 });
 
@@ -107,7 +107,7 @@ describe('duplicateTask', () => {
 
     duplicateTask(store, task, TOMORROW);
 
-    expect(getTaskOn(store, TOMORROW)).toEqual(
+    expect(getFirstTask(store, TOMORROW)).toEqual(
       createTask({
         id: expect.any(String),
         date: TOMORROW,

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { dataArbitrary, PROPERTY_OPTIONS } from '@Test/arbitraries';
 import { createTaskInput, createTasks, TODAY } from '@Test/factories';
 import { TARGET_SERIES, TARGET_TASK, UNDOABLE_ACTIONS } from '@Test/storeActions';
-import { createFreeStore, createProStore, getData, restartStore } from '@Test/testStore';
+import { createFreeStore, createProStore, getPlannerData, restartStore } from '@Test/testStore';
 
 import { updateSettings } from './settingsActions';
 import { addTask, deleteTask, undoPlanChange } from './taskActions';
@@ -23,13 +23,13 @@ describe('undoPlanChange', () => {
         fc.property(dataArbitrary, (data) => {
           const tasks = [...data.tasks.map((task) => ({ ...task, date: TODAY })), TARGET_TASK];
           const store = createProStore({ ...data, tasks, series: [TARGET_SERIES, ...data.series] });
-          const dataBefore = getData(store);
+          const dataBefore = getPlannerData(store);
           runAction(store);
-          expect(getData(restartStore(store))).not.toEqual(dataBefore);
+          expect(getPlannerData(restartStore(store))).not.toEqual(dataBefore);
 
           undoPlanChange(store);
 
-          expect(getData(restartStore(store))).toStrictEqual(dataBefore);
+          expect(getPlannerData(restartStore(store))).toStrictEqual(dataBefore);
         }),
         { ...PROPERTY_OPTIONS, numRuns: 40 },
       );

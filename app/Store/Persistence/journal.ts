@@ -10,7 +10,8 @@ const headerSchema = v.array(v.tuple([v.string(), v.nullable(v.number())]));
 /** One JSON line of `[key, length]` pairs, then the values, which need no escaping. */
 export function serializeJournal(journal: Journal): string {
   const header = [...journal].map(([key, value]) => [key, value?.length ?? null]);
-  return [JSON.stringify(header), '\n', ...journal.values()].join('');
+  const values = [...journal.values()].map((value) => value ?? '');
+  return [JSON.stringify(header), '\n', ...values].join('');
 }
 
 /** Returns an empty journal if `text` is incomplete, because no other key was written before it. */

@@ -6,7 +6,7 @@ import { createFakeSystem } from '@Test/fakeSystem';
 import { injectWriteFaults } from '@Test/faultInjection';
 import fixture from '@Test/fixtures/storage-v1.json';
 import { createMemoryStorage } from '@Test/memoryStorage';
-import { createFreeStore, getData, openStore, restartStore } from '@Test/testStore';
+import { createFreeStore, getPlannerData, openStore, restartStore } from '@Test/testStore';
 
 import { eraseAllData } from '../Actions/settingsActions';
 import { addTask } from '../Actions/taskActions';
@@ -19,13 +19,13 @@ const fixtureValues = Object.fromEntries(
 
 describe('loading', () => {
   it('loads the version 1 fixture whole', () => {
-    expect({ schemaVersion: 1, ...getData(openStore(fixtureValues)) }).toEqual(fixture);
+    expect({ schemaVersion: 1, ...getPlannerData(openStore(fixtureValues)) }).toEqual(fixture);
   });
 
   it('loads any valid data whole', () => {
     fc.assert(
       fc.property(dataArbitrary, (data) => {
-        expect(getData(createFreeStore(data))).toEqual({
+        expect(getPlannerData(createFreeStore(data))).toEqual({
           ...data,
           settings: expect.objectContaining(data.settings),
         });
@@ -74,7 +74,7 @@ describe('loading', () => {
     const values = {
       schemaVersion: '2',
       tasks: '{"layout":"new"}',
-      rollbackJournal: '{"tasks":null}',
+      rollbackJournal: serializeJournal(new Map([['tasks', undefined]])),
     };
     const storage = createMemoryStorage(values);
 

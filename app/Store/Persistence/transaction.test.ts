@@ -1,7 +1,7 @@
 import { YESTERDAY } from '@Test/factories';
 import { injectWriteFaults } from '@Test/faultInjection';
 import { ALL_ACTIONS, TARGET_SERIES, TARGET_TASK, TARGET_THEME } from '@Test/storeActions';
-import { createProStore, getData, getTaskOn, restartStore } from '@Test/testStore';
+import { createProStore, getFirstTask, getPlannerData, restartStore } from '@Test/testStore';
 import { createRange } from '@Utils/numbers';
 
 import { updateSettings } from '../Actions/settingsActions';
@@ -19,16 +19,16 @@ function createSeededStore() {
   });
   let idCount = 0;
   store.system.generateId = () => `new-${idCount++}`;
-  setTaskSlot(store, getTaskOn(store, YESTERDAY), { startMin: 0, durationMin: 30 }, 'single');
+  setTaskSlot(store, getFirstTask(store, YESTERDAY), { startMin: 0, durationMin: 30 }, 'single');
   return store;
 }
 
 describe.each(Object.entries(ALL_ACTIONS))('%s', (_actionName, runAction) => {
   const referenceStore = createSeededStore();
-  const dataBefore = getData(referenceStore);
+  const dataBefore = getPlannerData(referenceStore);
   const { getWriteCount } = injectWriteFaults(referenceStore.storage, () => false);
   runAction(referenceStore);
-  const dataAfter = getData(referenceStore);
+  const dataAfter = getPlannerData(referenceStore);
   const writeIndexes = createRange(getWriteCount());
 
   function runWithFaults(shouldFail: (writeIndex: number) => boolean) {
@@ -42,14 +42,14 @@ describe.each(Object.entries(ALL_ACTIONS))('%s', (_actionName, runAction) => {
   it.each(writeIndexes)('is atomic when write %i fails', (failingIndex) => {
     const { store, expectedData } = runWithFaults((index) => index === failingIndex);
 
-    expect(getData(store)).toEqual(expectedData);
-    expect(getData(restartStore(store))).toEqual(expectedData);
+    expect(getPlannerData(store)).toEqual(expectedData);
+    expect(getPlannerData(restartStore(store))).toEqual(expectedData);
   });
 
   it.each(writeIndexes)('is atomic when the process is killed at write %i', (firstLostIndex) => {
     const { store } = runWithFaults((index) => index >= firstLostIndex);
 
-    expect([dataBefore, dataAfter]).toContainEqual(getData(restartStore(store)));
+    expect([dataBefore, dataAfter]).toContainEqual(getPlannerData(restartStore(store)));
   });
 
   it('does not let a failed rollback revert a later write', () => {
@@ -57,6 +57,6 @@ describe.each(Object.entries(ALL_ACTIONS))('%s', (_actionName, runAction) => {
 
     updateSettings(store, { defaultDurationMin: 15 });
 
-    expect(getData(restartStore(store))).toEqual(getData(store));
+    expect(getPlannerData(restartStore(store))).toEqual(getPlannerData(store));
   });
 });
