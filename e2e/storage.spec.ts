@@ -3,8 +3,6 @@ import { readFile } from 'node:fs/promises';
 import { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
-const GYM_LABEL = 'Gym, 18:30 to 20:00';
-
 test('an exported file restores the plan after an erase', async ({ app, page }) => {
   await app.openScenario('sample');
   const download = page.waitForEvent('download');
@@ -17,7 +15,7 @@ test('an exported file restores the plan after an erase', async ({ app, page }) 
   await app.expectText('Backup restored');
   await page.reload();
 
-  await expect(app.getControl(GYM_LABEL)).toBeVisible();
+  await expect(app.getControl('Gym, 18:30 to 20:00')).toBeVisible();
 });
 
 test('a double tap on "Erase" does not answer the second confirmation', async ({ app }) => {
@@ -30,8 +28,17 @@ test('a double tap on "Erase" does not answer the second confirmation', async ({
 });
 
 for (const timezoneId of ['Pacific/Kiritimati', 'America/Los_Angeles']) {
-  test(`tasks keep their wall-clock time in ${timezoneId}`, async ({ app, browser, context }) => {
+  test(`tasks keep their wall-clock time in ${timezoneId}`, async ({
+    app,
+    touch,
+    browser,
+    context,
+  }) => {
     await app.openScenario('sample');
+    await touch.longPressDial(19);
+    await touch.rotateTouch(1);
+    await touch.releaseTouch();
+    await app.expectText('Undo');
     const otherContext = await browser.newContext({
       timezoneId,
       storageState: await context.storageState(),
@@ -40,7 +47,7 @@ for (const timezoneId of ['Pacific/Kiritimati', 'America/Los_Angeles']) {
 
     await otherApp.openScenario('sample');
 
-    await expect(otherApp.getControl(GYM_LABEL)).toBeVisible();
+    await expect(otherApp.getControl('Gym, 19:30 to 21:00')).toBeVisible();
     await otherContext.close();
   });
 }

@@ -32,5 +32,5 @@ export const COMPACT_FONT_SCALE = 1.3;
 
 export const TRANSITION_DURATION_MS = 200;
 
-/** `contentInset` is the height above the bottom inset that the bar and its "+" button cover. */
-export const TAB_BAR = { height: 52, addButtonSize: 58, contentInset: 86 } as const;
+/** `topInset` is the space above the bar that its raised "+" button extends into. */
+export const TAB_BAR = { height: 52, topInset: 34, addButtonSize: 58 } as const;

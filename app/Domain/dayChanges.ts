@@ -18,7 +18,7 @@ interface ShiftQuery {
 
 export interface ShiftSelection {
   tasks: PlannedTask[];
-  /** One element for each remaining task that stays. */
+  /** One element for each remaining task that is skipped. */
   skipReasons: ShiftSkipReason[];
 }
 
@@ -35,7 +35,7 @@ function getSkipReason(
   return newlyCrossesMidnight || shiftedSlot.startMin >= MINUTES_PER_DAY ? 'midnight' : undefined;
 }
 
-/** Partitions today's tasks that have not ended into those that can shift and those that stay. */
+/** Partitions today's tasks that have not ended into shiftable and skipped ones. */
 export function selectShiftableTasks(schedule: Schedule, query: ShiftQuery): ShiftSelection {
   const selection: ShiftSelection = { tasks: [], skipReasons: [] };
   for (const { task, endMin } of listDayEntries(schedule, query.now.date)) {

@@ -1,6 +1,6 @@
 import { useDialogs } from '@Contexts/DialogContext';
 
-/** Returns `confirmDiscard`, which resolves to whether the user gave up the unsaved changes. */
+/** Returns `confirmDiscard`, which resolves to whether the user discarded the unsaved changes. */
 export function useDiscardPrompt(): () => Promise<boolean> {
   const { confirmAction } = useDialogs();
   return () =>

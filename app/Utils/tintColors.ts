@@ -32,6 +32,7 @@ function deriveTintColors(palette: Palette, tintColor: string): TintColors {
 export function getTintColors(palette: Palette, tintColor: string): TintColors {
   const tintsByColor = tintsByPalette.get(palette) ?? new Map<string, TintColors>();
   const tint = tintsByColor.get(tintColor) ?? deriveTintColors(palette, tintColor);
-  tintsByPalette.set(palette, tintsByColor.set(tintColor, tint));
+  tintsByColor.set(tintColor, tint);
+  tintsByPalette.set(palette, tintsByColor);
   return tint;
 }

@@ -24,7 +24,7 @@ const ROUTINE_TEMPLATES = [
   createTemplate('Reading', 21, 45, 'Purple', 'reading'),
 ];
 
-/** Returns `taskCount` tasks, ten a day, on the dates up to `lastDate`, whose tasks are open. */
+/** Returns `taskCount` tasks, ten a day, up to `lastDate`, whose tasks are incomplete. */
 export function createHistory(lastDate: IsoDate, taskCount: number, seed = 1): Task[] {
   const random = createRandom(seed);
   const dayCount = taskCount / ROUTINE_TEMPLATES.length;

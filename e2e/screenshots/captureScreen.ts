@@ -10,6 +10,7 @@ export function getScreenshotPath(name: string) {
 /** Runs in the page. A browser has no system text size, so this scales text as a phone would. */
 function applyTextScale(textScale: number) {
   for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]:not([data-scaled])')) {
+    // `maxFontSizeMultiplier` never reaches the DOM, so it is read from React's private fiber.
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'))!;
     let fiber = element[fiberKey];
     while (fiber && fiber.memoizedProps?.maxFontSizeMultiplier === undefined) fiber = fiber.return;

@@ -39,16 +39,6 @@ export class AppDriver {
     await this.getControl(name, 'textbox').fill(text);
   }
 
-  /** Sets each wheel of the open dialog, by its name, and confirms. */
-  async setWheels(optionByWheel: Record<string, string>) {
-    for (const [wheelName, optionName] of Object.entries(optionByWheel)) {
-      await this.getControl(wheelName, 'radiogroup')
-        .getByRole('radio', { name: optionName, exact: true })
-        .tap();
-    }
-    await this.tapControl('Done');
-  }
-
   async saveTask() {
     await this.tapControl('Save');
     await expect(this.page.getByTestId('task-sheet')).toHaveCount(0);

@@ -2,7 +2,13 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import * as dialFace from '@Components/Dial/DialFace';
 import * as segmentShape from '@Components/Dial/SegmentShape';
-import { advanceTime, enterForeground, launchApp } from '@Test/drivers/app';
+import {
+  advanceTime,
+  createServices,
+  enterForeground,
+  launchApp,
+  renderApp,
+} from '@Test/drivers/app';
 import { pressButtons, pressControl } from '@Test/drivers/controls';
 import { openNewTask, saveSheet } from '@Test/drivers/taskSheet';
 import { createSeries, createTask, TOMORROW } from '@Test/factories';
@@ -56,13 +62,18 @@ describe('date navigation', () => {
     expect(await screen.findByTestId('day-list')).toHaveTextContent(/Thursday 14.*Deep work/);
   });
 
-  it('uses the first weekday of the device in Analytics', async () => {
-    await launchApp();
+  it.each([
+    [1, '4 – 10 January'],
+    [0, '10 – 16 January'],
+  ])('with firstWeekday %i shows the Analytics week %s', async (firstWeekday, expectedRange) => {
+    const services = createServices();
+    services.system.getLocaleSettings.mockReturnValue({ ...LOCALE_SETTINGS, firstWeekday });
+    await renderApp(services);
 
     await pressButtons(/^Sunday 10 January/, 'Analytics');
     await pressControl('Week', 'radio');
 
-    expect(screen.getByText('4 – 10 January')).toBeOnTheScreen();
+    expect(screen.getByText(expectedRange)).toBeOnTheScreen();
   });
 });
 

@@ -7,19 +7,22 @@ import { openNewTask, saveSheet, setTimeField } from '@Test/drivers/taskSheet';
 import { createTask, createTasks, YESTERDAY } from '@Test/factories';
 
 describe('a new task', () => {
-  it('is drawn as a blue segment from 9:00 to 10:30', async () => {
+  it.each([
+    ['Blue', '#5B8CFF'],
+    ['Pink', '#FF7EB6'],
+  ])('is drawn as a %s segment from 9:00 to 10:30', async (colorName, fill) => {
     await launchApp();
     await openNewTask('Essay');
     await setTimeField('Start', 9);
     await setTimeField('End', 10, 30);
-    await pressControl('Blue', 'radio');
+    await pressControl(colorName, 'radio');
 
     await saveSheet();
 
     expect(listSegmentLabels()).toEqual(['Essay, 9:00 to 10:30']);
     await waitFor(() =>
       expect(measureSegments()).toMatchObject([
-        { fill: '#5B8CFF', startMin: expect.closeTo(540, -0.6), endMin: expect.closeTo(630, -0.6) },
+        { fill, startMin: expect.closeTo(540, -0.6), endMin: expect.closeTo(630, -0.6) },
       ]),
     );
   });

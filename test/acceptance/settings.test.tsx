@@ -4,6 +4,7 @@ import { Text as SvgText } from 'react-native-svg';
 import { createDefaultData } from '@Domain/defaultData';
 import { getStoredData, launchApp, launchProApp } from '@Test/drivers/app';
 import { pressButtons, pressControl } from '@Test/drivers/controls';
+import { setTimeField } from '@Test/drivers/taskSheet';
 import { createSeries, createTask, createTheme } from '@Test/factories';
 import backupFixture from '@Test/fixtures/backup-v1.json';
 import type { PickedFile } from '@Types/Backup';
@@ -29,8 +30,10 @@ describe('12-hour mode', () => {
 
   it('shows a.m. and p.m. in the sheet', async () => {
     await pressControl('Add task');
+    await setTimeField('End', 13);
 
     expect(screen.getByLabelText('Start, 9:00 a.m.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('End, 1:00 p.m.')).toBeOnTheScreen();
   });
 });
 
@@ -55,6 +58,13 @@ describe('Erase all data', () => {
     await pressButtons('Settings', 'Erase all data', 'Erase', 'Erase everything');
 
     expect(getStoredData(services)).toEqual(createDefaultData(true));
+  });
+
+  it('deletes the cached copy of an exported backup', async () => {
+    const services = await launchApp();
+
+    await pressButtons('Settings', 'Erase all data', 'Erase', 'Erase everything');
+
     expect(services.backupFiles.deleteExportedFiles).toHaveBeenCalled();
   });
 

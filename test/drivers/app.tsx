@@ -14,7 +14,7 @@ import { App } from '../../App';
 import { createCalendar } from '../factories';
 import { createFakeSystem } from '../fakeSystem';
 import { createMemoryStorage } from '../memoryStorage';
-import { getData, openStore } from '../testStore';
+import { getPlannerData, openStore } from '../testStore';
 
 export const WINDOW_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -64,7 +64,7 @@ export function createServices(data: SampleData = {}) {
 }
 
 export function getStoredData(services: TestServices): PlannerData {
-  return getData(openStore(services.storage.getSnapshot()));
+  return getPlannerData(openStore(services.storage.getSnapshot()));
 }
 
 export async function advanceTime(durationMs: number) {

@@ -28,7 +28,7 @@ export function WeekPager({ weeks, selectedDate, selectedWeekIndex }: WeekPagerP
       // Android clamps an offset to the previous content width unless the view is new.
       key={weeks.length}
       ref={scrollView}
-      testID="week-pager"
+
       horizontal
       pagingEnabled
       showsHorizontalScrollIndicator={false}

@@ -15,8 +15,8 @@ import { formatTimeRange } from '@Utils/timeFormat';
 import { AppText } from '../AppText';
 
 const LABEL_HEIGHT = 34;
-const POINTER_CLEARANCE = 66;
-const MIN_POINTER_CLEARANCE = 48;
+const POINTER_OFFSET = 66;
+const MIN_POINTER_OFFSET = 48;
 
 interface DragLabelProps {
   slot: TimeSlot;
@@ -34,13 +34,13 @@ export function DragLabel({ slot, pointer, scale }: DragLabelProps): ReactNode {
   const animatedStyle = useAnimatedStyle(() => {
     const pointerX = dialRadius + pointer.get().x * scale;
     const pointerY = dialRadius + pointer.get().y * scale;
-    const fitsAbove = pointerY - MIN_POINTER_CLEARANCE >= LABEL_HEIGHT / 2;
-    const sideOffset = (pointerX > dialRadius ? -1 : 1) * (width / 2 + MIN_POINTER_CLEARANCE);
+    const fitsAbove = pointerY - MIN_POINTER_OFFSET >= LABEL_HEIGHT / 2;
+    const sideOffset = (pointerX > dialRadius ? -1 : 1) * (width / 2 + MIN_POINTER_OFFSET);
     const centerX = fitsAbove ? pointerX : pointerX + sideOffset;
     return {
       transform: [
         { translateX: clampNumber(centerX - width / 2, 0, 2 * dialRadius - width) },
-        { translateY: Math.max(pointerY - POINTER_CLEARANCE - LABEL_HEIGHT / 2, 0) },
+        { translateY: Math.max(pointerY - POINTER_OFFSET - LABEL_HEIGHT / 2, 0) },
       ],
     };
   });

@@ -68,6 +68,7 @@ export function DialogHost({ children }: PropsWithChildren): ReactNode {
         {children}
       </View>
       {activeDialog && <Fragment key={activeDialog.key}>{activeDialog.element}</Fragment>}
+      {/* The key remounts the blocker whenever a dialog opens or closes. */}
       <InputBlocker key={`blocker-${activeDialog?.key}`} />
     </DialogContext>
   );

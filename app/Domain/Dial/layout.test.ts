@@ -30,7 +30,7 @@ describe('listOverflowBadges', () => {
     expect(listOverflowBadges(createDialLayout(createEntries(...createTasks(4))))).toEqual([]);
   });
 
-  it('counts the hidden tasks of each crowded time separately', () => {
+  it('counts the hidden tasks of each overlap group separately', () => {
     const layout = createDialLayout(
       createEntries(...createTasks(6), ...createTasks(5, { startMin: 900 })),
     );

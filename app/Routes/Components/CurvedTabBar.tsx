@@ -63,11 +63,11 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     gap: TAB_BAR.addButtonSize + SPACING.xl,
-    marginTop: TAB_BAR.contentInset - TAB_BAR.height,
+    marginTop: TAB_BAR.topInset,
   },
   addButton: {
     position: 'absolute',
-    top: TAB_BAR.contentInset - TAB_BAR.height - TAB_BAR.addButtonSize / 2,
+    top: TAB_BAR.topInset - TAB_BAR.addButtonSize / 2,
     alignSelf: 'center',
     width: TAB_BAR.addButtonSize,
     height: TAB_BAR.addButtonSize,

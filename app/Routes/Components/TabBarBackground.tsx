@@ -8,14 +8,13 @@ import { RADIUS, TAB_BAR } from '@Constants/Tokens';
 import { usePalette } from '@Contexts/PaletteContext';
 import { applyOpacity } from '@Utils/colors';
 
-const BAR_TOP = TAB_BAR.contentInset - TAB_BAR.height;
 const NOTCH_HALF_WIDTH = 60;
 const NOTCH_CURVES = 'c26 0 18 38 60 38 c42 0 34 -38 60 -38';
 
 function createBarPath(width: number, height: number): string {
   const cornerRadius = RADIUS.sheet;
   return [
-    `M0 ${height}V${BAR_TOP + cornerRadius}q0 ${-cornerRadius} ${cornerRadius} ${-cornerRadius}`,
+    `M0 ${height}V${TAB_BAR.topInset + cornerRadius}q0 ${-cornerRadius} ${cornerRadius} ${-cornerRadius}`,
     `H${width / 2 - NOTCH_HALF_WIDTH}${NOTCH_CURVES}`,
     `H${width - cornerRadius}q${cornerRadius} 0 ${cornerRadius} ${cornerRadius}V${height}Z`,
   ].join('');
@@ -29,7 +28,7 @@ export function TabBarBackground({ height }: { height: number }): ReactNode {
     <View aria-hidden style={styles.background}>
       <LinearGradient
         colors={[applyOpacity(palette.background, 0), palette.background]}
-        locations={[0, (1.3 * BAR_TOP) / height]}
+        locations={[0, (1.3 * TAB_BAR.topInset) / height]}
       >
         <Svg width={width} height={height}>
           <Path d={createBarPath(width, height)} fill={palette.surface} />

@@ -46,7 +46,11 @@ export function DialScreen(): ReactNode {
       >
         <LiveDialSummary dialSize={dialSize} date={date} entries={entries} />
       </Dial>
-      {entries.length === 0 ? <EmptyDay /> : <UpcomingTaskList date={date} entries={entries} />}
+      {entries.length === 0 ? (
+        <EmptyDay />
+      ) : (
+        <UpcomingTaskList key={date} date={date} entries={entries} />
+      )}
     </TabScrollView>
   );
 }

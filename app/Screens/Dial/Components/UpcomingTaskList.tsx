@@ -27,18 +27,18 @@ export function UpcomingTaskList({ date, entries }: UpcomingTaskListProps): Reac
   const currentMinute = useCurrentMinute(date);
   const { openTask } = useTaskNavigation();
   const { taskCount, doneCount } = calculateDayTotals(entries);
-  // An index, because completing a virtual occurrence changes its id.
-  const [toggledIndex, setToggledIndex] = useState<number>();
+  // Indexes, because completing a virtual occurrence changes its id.
+  const [toggledIndexes, setToggledIndexes] = useState<number[]>([]);
   const upcomingEntries = listUpcomingEntries(entries, currentMinute);
   const visibleEntries = entries
-    .filter((entry, index) => index === toggledIndex || upcomingEntries.includes(entry))
+    .filter((entry, index) => toggledIndexes.includes(index) || upcomingEntries.includes(entry))
     .slice(0, MAX_CARD_COUNT);
 
   useEffect(() => {
-    if (toggledIndex === undefined) return;
-    const timer = setTimeout(() => setToggledIndex(undefined), REMOVAL_DELAY_MS);
+    if (toggledIndexes.length === 0) return;
+    const timer = setTimeout(() => setToggledIndexes([]), REMOVAL_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [toggledIndex]);
+  }, [toggledIndexes]);
 
   return (
     <>
@@ -48,16 +48,17 @@ export function UpcomingTaskList({ date, entries }: UpcomingTaskListProps): Reac
         action={<DayActionsMenu date={date} />}
       />
       {visibleEntries.map((entry) => {
+        const index = entries.indexOf(entry);
         const remainingMin = getRemainingMinutes(entry, currentMinute);
         return (
-          <AnimatedRow key={entry.task.id}>
+          <AnimatedRow key={index}>
             <TaskCard
               task={entry.task}
               detail={
                 remainingMin === undefined ? undefined : `${formatDuration(remainingMin)} left`
               }
               onPress={() => openTask(entry.task)}
-              onDoneToggled={() => setToggledIndex(entries.indexOf(entry))}
+              onDoneToggled={() => setToggledIndexes([...toggledIndexes, index])}
             />
           </AnimatedRow>
         );

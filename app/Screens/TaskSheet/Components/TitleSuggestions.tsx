@@ -23,7 +23,7 @@ export function TitleSuggestions({ draft, onChange }: FieldProps): ReactNode {
   if (suggestions.length === 0) return null;
 
   return (
-    <Card testID="title-suggestions">
+    <Card>
       {suggestions.map((suggestion) => (
         <ListRow
           key={suggestion.title}

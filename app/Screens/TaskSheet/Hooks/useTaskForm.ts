@@ -54,7 +54,8 @@ export function useTaskForm(params: TaskSheetParams): TaskForm {
 
   function requestScope(task: PlannedTask): Promise<EditScope | undefined> {
     // No later occurrence can follow a task that has moved past the end of its series.
-    if (draft.date > (draft.recurrence?.endDate ?? draft.date)) return Promise.resolve('single');
+    const endDate = draft.recurrence?.endDate;
+    if (endDate !== undefined && draft.date > endDate) return Promise.resolve('single');
     if (!draft.isOccurrence || !isRecurrenceChanged(draft, initialDraft)) {
       return requestEditScope(task);
     }
