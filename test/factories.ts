@@ -1,3 +1,4 @@
+import { SAMPLE_THEME } from '@Dev/SampleData/sampleRecords';
 import { createDialModel } from '@Domain/Dial/model';
 import { createSchedule, listDayEntries } from '@Domain/schedule';
 import type { CalendarEvent, LoadedCalendar } from '@Types/Calendar';
@@ -62,16 +63,7 @@ export function createSeries(
 }
 
 export function createTheme(overrides: Partial<Theme> = {}): Theme {
-  return {
-    id: 'harbour',
-    name: 'Harbour',
-    builtIn: false,
-    bg: '#111D36',
-    face: '#0B1426',
-    text: '#DCEBFF',
-    accent: '#FF9F4A',
-    ...overrides,
-  };
+  return { ...SAMPLE_THEME, ...overrides };
 }
 
 /** A `start` or `end` without a zone suffix is New York time. */

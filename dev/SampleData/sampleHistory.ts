@@ -8,6 +8,7 @@ import {
   createSampleSeries,
   createSampleTask,
   createTemplate,
+  SAMPLE_THEME,
   type SampleData,
 } from './sampleRecords';
 
@@ -56,16 +57,6 @@ export function createLongTermData(today: IsoDate): SampleData {
         addDays(today, 1),
       ),
     ],
-    themes: [
-      {
-        id: 'harbour',
-        name: 'Harbour',
-        builtIn: false,
-        bg: '#111D36',
-        face: '#0B1426',
-        text: '#DCEBFF',
-        accent: '#FF9F4A',
-      },
-    ],
+    themes: [SAMPLE_THEME],
   };
 }

@@ -9,11 +9,22 @@ import type {
   Settings,
   Task,
   TaskTemplate,
+  Theme,
 } from '@Types/Records';
 
 export interface SampleData extends Partial<Omit<PlannerData, 'settings'>> {
   settings?: Partial<Settings>;
 }
+
+export const SAMPLE_THEME: Theme = {
+  id: 'harbour',
+  name: 'Harbour',
+  builtIn: false,
+  bg: '#111D36',
+  face: '#0B1426',
+  text: '#DCEBFF',
+  accent: '#FF9F4A',
+};
 
 /** `startHour` may be fractional: 9.5 is 9:30. */
 export function createTemplate(
