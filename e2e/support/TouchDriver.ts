@@ -5,6 +5,8 @@ const OUTER_RING_RADIUS = 132;
 export const INNER_RING_RADIUS = 92;
 const DIAL_SIZE = 366;
 const STEP_COUNT = 12;
+/** A swipe that ends in motion starts a fling, and Chromium drops the tap that interrupts one. */
+const SWIPE_DWELL_MS = 150;
 
 /** Sends real touch events. Dial positions are an hour, which may be fractional, and a radius. */
 export class TouchDriver {
@@ -55,6 +57,7 @@ export class TouchDriver {
         y: this.position.y + deltaY / STEP_COUNT,
       });
     }
+    await this.page.waitForTimeout(SWIPE_DWELL_MS);
     await this.releaseTouch();
   }
 
