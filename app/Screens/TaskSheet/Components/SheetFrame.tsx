@@ -30,6 +30,12 @@ export function SheetFrame({
   const sheetIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: sheetIndex.get() + 1 }));
 
+  function handleScrimPress(): void {
+    // The library reports no close for a sheet that was dragged fully off the screen.
+    if (sheetIndex.get() <= -1) onClosed();
+    else onRequestClose();
+  }
+
   return (
     <View testID="task-sheet" onAccessibilityEscape={onRequestClose} style={styles.container}>
       <Animated.View
@@ -39,7 +45,7 @@ export function SheetFrame({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onRequestClose}
+          onPress={handleScrimPress}
           style={styles.container}
         />
       </Animated.View>
