@@ -29,6 +29,16 @@ test('a swipe down on a changed sheet prompts and keeps the draft', async ({ app
   await expect(app.getControl('Save')).toBeInViewport();
 });
 
+test('a swipe up scrolls the sheet on a short screen', async ({ app, page, touch }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await app.openScenario('empty');
+  await app.openNewTask();
+
+  await touch.swipeElement(app.getControl('Meals', 'radio'), 0, -350);
+
+  await expect(app.getControl('Notes', 'textbox')).toBeInViewport();
+});
+
 test('Notes and Save stay visible above the keyboard at 375 × 667', async ({ app, page }) => {
   const keyboardHeight = 260;
   await page.setViewportSize({ width: 375, height: 667 });
@@ -45,10 +55,7 @@ test('Notes and Save stay visible above the keyboard at 375 × 667', async ({ ap
 test('onboarding pages through to an empty dial', async ({ app }) => {
   await app.openScenario('fresh');
 
-  for (const buttonName of ['Next', 'Next', 'Start planning']) {
-    await app.tapControl(buttonName);
-    await app.waitForAnimations();
-  }
+  await app.tapButtons('Next', 'Next', 'Start planning');
 
   await app.expectText('Your day is wide open');
 });

@@ -27,7 +27,10 @@ export class AppDriver {
   }
 
   async tapButtons(...names: (string | RegExp)[]) {
-    for (const name of names) await this.tapControl(name);
+    for (const name of names) {
+      await this.tapControl(name);
+      await this.waitForAnimations();
+    }
   }
 
   async openNewTask() {
