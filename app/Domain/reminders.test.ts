@@ -17,7 +17,7 @@ describe('listReminders', () => {
     expect(listPlanReminders({ tasks: [createTask()] })).toMatchObject([
       {
         title: 'Deep work',
-        body: 'Starts in 10\u00A0min · 9:00 – 10:00',
+        body: 'Starts in 10 min · 9:00 – 10:00',
         triggerTime: Date.parse('2027-01-13T08:50'),
       },
     ]);

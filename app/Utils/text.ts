@@ -19,12 +19,14 @@ export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
-/** "9 tasks · 2 h". Omits `undefined` elements, and no line breaks inside a quantity. */
+/** "9 tasks · 2 h". Omits `undefined` elements. */
 export function joinDetails(details: readonly (string | undefined)[]): string {
-  return details
-    .filter((detail) => detail !== undefined)
-    .join(' · ')
-    .replace(QUANTITY_PATTERN, (quantity) => quantity.replaceAll(' ', '\u00A0'));
+  return details.filter((detail) => detail !== undefined).join(' · ');
+}
+
+/** Replaces the spaces inside each quantity of `text` with no-break spaces. */
+export function preventQuantityBreaks(text: string): string {
+  return text.replace(QUANTITY_PATTERN, (quantity) => quantity.replaceAll(' ', '\u00A0'));
 }
 
 /** Trims `text` and replaces each line break or tab in it with a space. */

@@ -42,7 +42,7 @@ describe('Analytics with Pro', () => {
     });
 
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
-      text: 'Thu 7 Jan · 0\u00A0h of 0\u00A0h completed',
+      text: 'Thu 7 Jan · 0 h of 0 h completed',
     });
   });
 

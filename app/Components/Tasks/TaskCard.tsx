@@ -7,7 +7,7 @@ import { usePlannerState } from '@Contexts/StoreProvider';
 import { selectUse24h } from '@Store/selectors';
 import type { PlannedTask } from '@Types/Schedule';
 import { getTaskIcon } from '@Utils/taskDisplay';
-import { joinDetails } from '@Utils/text';
+import { joinDetails, preventQuantityBreaks } from '@Utils/text';
 import { formatTimeRange } from '@Utils/timeFormat';
 import { getTintColors } from '@Utils/tintColors';
 
@@ -55,7 +55,7 @@ export function TaskCard({
               {task.title}
             </AppText>
             <AppText variant="caption" color={tint.mutedText} isTabular>
-              {joinDetails([formatTimeRange(task, use24h), detail])}
+              {preventQuantityBreaks(joinDetails([formatTimeRange(task, use24h), detail]))}
             </AppText>
           </View>
         </Touchable>

@@ -10,7 +10,7 @@ import { listDayRows } from '@Domain/dayRows';
 import { calculateDayTotals } from '@Domain/schedule';
 import { useDayEntries } from '@Hooks/useDayEntries';
 import { formatWeekdayAndDay } from '@Utils/dateFormat';
-import { formatCount, joinDetails } from '@Utils/text';
+import { formatCount, joinDetails, preventQuantityBreaks } from '@Utils/text';
 import { formatHours } from '@Utils/timeFormat';
 
 import { DayListCard } from './Components/DayListCard';
@@ -23,6 +23,7 @@ export function DayListScreen(): ReactNode {
   const entries = useDayEntries(date);
   const [expandedTaskId, setExpandedTaskId] = useState<string>();
   const { taskCount, plannedMin } = calculateDayTotals(entries);
+  const totalsText = joinDetails([formatCount(taskCount, 'task'), formatHours(plannedMin)]);
 
   if (entries.length === 0) {
     return (
@@ -37,11 +38,7 @@ export function DayListScreen(): ReactNode {
     <TabScrollView key={date} testID="day-list">
       <SectionHeader
         title={`${isToday ? 'Today, ' : ''}${formatWeekdayAndDay(date)}`}
-        detail={
-          taskCount > 0
-            ? joinDetails([formatCount(taskCount, 'task'), formatHours(plannedMin)])
-            : undefined
-        }
+        detail={taskCount > 0 ? preventQuantityBreaks(totalsText) : undefined}
         action={<DayActionsMenu date={date} />}
       />
       {listDayRows(entries).map(({ entry, precedingGap }) => {

@@ -11,7 +11,7 @@ import type { Report, TrendDay } from '@Domain/Analytics/report';
 import type { IsoDate } from '@Types/Records';
 import { mixColors } from '@Utils/colors';
 import { formatDateRange, formatShortDate } from '@Utils/dateFormat';
-import { joinDetails } from '@Utils/text';
+import { joinDetails, preventQuantityBreaks } from '@Utils/text';
 import { formatHours } from '@Utils/timeFormat';
 
 import { ChartCard } from './ChartCard';
@@ -63,7 +63,7 @@ export function TrendCard({ report: { trendDays, trendRange } }: { report: Repor
         isCentered
         style={styles.value}
       >
-        {valueText}
+        {preventQuantityBreaks(valueText)}
       </AppText>
     </ChartCard>
   );

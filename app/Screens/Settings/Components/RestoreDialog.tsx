@@ -13,14 +13,15 @@ import type { DialogResultProps } from '@Types/Dialogs';
 import type { PlannerData } from '@Types/Records';
 import { formatFullDate } from '@Utils/dateFormat';
 import { convertToWallClock } from '@Utils/dates';
-import { formatCount, joinDetails } from '@Utils/text';
+import { formatCount, joinDetails, preventQuantityBreaks } from '@Utils/text';
 
 function formatRecordCounts({ tasks, series, themes }: Omit<PlannerData, 'settings'>): string {
-  return joinDetails([
+  const countsText = joinDetails([
     formatCount(tasks.length, 'task'),
     `${series.length} repeating`,
     formatCount(themes.length, 'theme'),
   ]);
+  return preventQuantityBreaks(countsText);
 }
 
 export function RestoreDialog({

@@ -15,7 +15,7 @@ import { selectUse24h } from '@Store/selectors';
 import type { PlannedTask } from '@Types/Schedule';
 import { formatShortDate } from '@Utils/dateFormat';
 import { getTaskIcon } from '@Utils/taskDisplay';
-import { joinDetails } from '@Utils/text';
+import { joinDetails, preventQuantityBreaks } from '@Utils/text';
 import { formatTimeRange } from '@Utils/timeFormat';
 
 /** Replaces the form for a virtual occurrence when the user does not have Pro. */
@@ -30,7 +30,9 @@ export function ReadOnlyOccurrence({ task }: { task: PlannedTask }): ReactNode {
           icon={getTaskIcon(task.iconKey).name}
           badgeIcon="repeat"
           title={task.title}
-          message={joinDetails([formatShortDate(task.date), formatTimeRange(task, use24h)])}
+          message={preventQuantityBreaks(
+            joinDetails([formatShortDate(task.date), formatTimeRange(task, use24h)]),
+          )}
         />
         {task.notes ? (
           <Card style={styles.notes}>
