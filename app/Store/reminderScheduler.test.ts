@@ -7,6 +7,7 @@ import { formatTime } from '@Utils/timeFormat';
 import { eraseAllData, updateSettings } from './Actions/settingsActions';
 import {
   deleteTask,
+  discardUndoSnapshot,
   setTaskDone,
   setTaskSlot,
   undoPlanChange,
@@ -85,6 +86,16 @@ describe('the reminder scheduler', () => {
     await jest.runAllTimersAsync();
 
     expect(notifications.listScheduledReminders()).toEqual(initialReminders);
+  });
+
+  it('does not query the system when only the undo snapshot changes', async () => {
+    const { store, notifications } = await startScheduler();
+    const getScheduledIds = jest.spyOn(notifications, 'getScheduledIds');
+
+    discardUndoSnapshot(store);
+    await jest.runAllTimersAsync();
+
+    expect(getScheduledIds).not.toHaveBeenCalled();
   });
 
   it('does not reschedule unchanged reminders', async () => {

@@ -6,7 +6,7 @@ import type { PlannerStore } from './plannerStore';
 interface ReminderScheduler {
   /** Resolves when the system's list matches the store. */
   requestSync: () => Promise<void>;
-  /** Syncs now and after each change to the store. Returns the function that stops it. */
+  /** Syncs now and after each plan or settings change. Returns the function that stops it. */
   startSync: () => () => void;
 }
 
@@ -42,7 +42,11 @@ export function createReminderScheduler(
 
   function startSync(): () => void {
     void requestSync();
-    return store.subscribe(() => void requestSync());
+    return store.subscribe((state, previousState) => {
+      if (state.schedule !== previousState.schedule || state.settings !== previousState.settings) {
+        void requestSync();
+      }
+    });
   }
 
   return { requestSync, startSync };
