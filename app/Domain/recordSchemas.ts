@@ -18,7 +18,7 @@ export type Schema<Output> = v.GenericSchema<unknown, Output>;
 
 const HEX_COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
 
-// One predicate a field: a `pipe` of actions is several times slower in an interpreter.
+// One predicate a field: a `pipe` adds a call for each action, on every record at launch.
 function createStringSchema(isValid: (text: string) => boolean): Schema<string> {
   return v.custom<string>((input) => typeof input === 'string' && isValid(input));
 }

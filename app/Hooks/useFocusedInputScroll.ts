@@ -7,7 +7,7 @@ const BOTTOM_MARGIN = 32;
 interface FocusedInputScroll {
   /** The `onLayout` of the scroll view, whose height changes with the keyboard. */
   handleViewportLayout: (event: LayoutChangeEvent) => void;
-  revealFocusedInput: () => void;
+  scrollToFocusedInput: () => void;
 }
 
 /** Keeps the focused input visible. `content` is the only child of `scrollView`. */
@@ -17,7 +17,7 @@ export function useFocusedInputScroll(
 ): FocusedInputScroll {
   const viewportHeight = useRef(0);
 
-  function revealFocusedInput(): void {
+  function scrollToFocusedInput(): void {
     if (!content.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       content.current,
@@ -31,8 +31,8 @@ export function useFocusedInputScroll(
 
   function handleViewportLayout({ nativeEvent }: LayoutChangeEvent): void {
     viewportHeight.current = nativeEvent.layout.height;
-    revealFocusedInput();
+    scrollToFocusedInput();
   }
 
-  return { handleViewportLayout, revealFocusedInput };
+  return { handleViewportLayout, scrollToFocusedInput };
 }

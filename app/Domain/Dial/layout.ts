@@ -8,6 +8,7 @@ import {
 import type { DialLayout, OverflowBadge, Ring, Segment, SegmentLayout } from '@Types/Dial';
 import type { TimeSlot } from '@Types/Records';
 import type { DayEntry } from '@Types/Schedule';
+import { clampNumber } from '@Utils/numbers';
 
 import { getClippedEnd } from '../timeSlots';
 import { assignLayers } from './layering';
@@ -39,7 +40,7 @@ function layOutSegments(inputs: readonly SegmentInput[]): DialLayout {
   'worklet';
   const layerIndexes = assignLayers(inputs);
   const layerCount = Math.max(0, ...layerIndexes) + 1;
-  const ringCount = Math.min(Math.max(layerCount, MIN_RING_COUNT), MAX_LAYER_COUNT);
+  const ringCount = clampNumber(layerCount, MIN_RING_COUNT, MAX_LAYER_COUNT);
 
   const segments = inputs.map(({ taskId, slot, isContinuation, startMin, endMin }, index) => {
     const layerIndex = layerIndexes[index] ?? 0;

@@ -22,6 +22,11 @@ export function hasNewerSchema(storage: KeyValueStorage): boolean {
   return Number(storage.get('schemaVersion')) > SCHEMA_VERSION;
 }
 
+/** MMKV overwrites a file that has only one key in place, so these two are written together. */
+export function createRequiredValues(settings: Settings): Record<string, string> {
+  return { schemaVersion: String(SCHEMA_VERSION), settings: JSON.stringify(settings) };
+}
+
 function appendInvalidRecords(
   storedText: string | undefined,
   newRecords: readonly InvalidRecord[],
@@ -65,10 +70,8 @@ export function loadData(storage: KeyValueStorage, defaultSettings: Settings): L
       invalidRecords,
     );
   }
-  // MMKV overwrites a file that has only one key in place, so these two are written together.
   if (readCommittedValue(storage, 'schemaVersion') !== String(SCHEMA_VERSION)) {
-    pendingValues.schemaVersion = String(SCHEMA_VERSION);
-    pendingValues.settings = JSON.stringify(data.settings);
+    Object.assign(pendingValues, createRequiredValues(data.settings));
   }
   return { data, invalidRecordCount: invalidRecords.length, pendingValues };
 }

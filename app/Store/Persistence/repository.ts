@@ -1,8 +1,7 @@
-import { SCHEMA_VERSION } from '@Domain/recordSchemas';
 import type { PlannerData, Settings } from '@Types/Records';
 import type { KeyValueStorage } from '@Types/Services';
 
-import { loadData } from './loadData';
+import { createRequiredValues, loadData } from './loadData';
 import { writeTransaction } from './transaction';
 
 /** Each method returns whether it succeeded. After a failure, the stored data is unchanged. */
@@ -47,7 +46,7 @@ export function openRepository(
     } catch {
       return false;
     }
-    pendingValues = { schemaVersion: String(SCHEMA_VERSION), settings: JSON.stringify(settings) };
+    pendingValues = createRequiredValues(settings);
     flushPendingValues();
     return true;
   }

@@ -37,13 +37,13 @@ export function TaskForm({ fieldProps, isNewTask, titleInput, onSave }: TaskForm
   const palette = usePalette();
   const scrollView = useRef<BottomSheetScrollViewMethods>(null);
   const content = useRef<View>(null);
-  const { handleViewportLayout, revealFocusedInput } = useFocusedInputScroll(scrollView, content);
+  const { handleViewportLayout, scrollToFocusedInput } = useFocusedInputScroll(scrollView, content);
   const { draft, errors, color, onChange } = fieldProps;
 
   function scrollToErrors({ title, time, color: colorError }: DraftErrors): void {
     if (title ?? time ?? colorError) scrollView.current?.scrollTo({ y: 0 });
     else scrollView.current?.scrollToEnd({ animated: true });
-    if (!title && !time) revealFocusedInput();
+    if (!title && !time) scrollToFocusedInput();
   }
 
   return (
@@ -62,7 +62,7 @@ export function TaskForm({ fieldProps, isNewTask, titleInput, onSave }: TaskForm
                 swatches={TASK_SWATCHES}
                 colorText={draft.colorText}
                 error={errors.color}
-                onFocus={revealFocusedInput}
+                onFocus={scrollToFocusedInput}
                 onChange={(colorText) => onChange({ ...draft, colorText })}
               />
             </View>
@@ -84,7 +84,7 @@ export function TaskForm({ fieldProps, isNewTask, titleInput, onSave }: TaskForm
               multiline
               value={draft.notes}
               error={errors.notes}
-              onFocus={revealFocusedInput}
+              onFocus={scrollToFocusedInput}
               onChangeText={(notes) => onChange({ ...draft, notes })}
               style={styles.notes}
             />
